@@ -1,0 +1,17 @@
+const MEGABYTE = 1_000_000;
+
+export const LIMITS = {
+  quoteCharacters: 500,
+  speakerCharacters: 60,
+  /** Of a hall or a template. */
+  nameCharacters: 60,
+  /** UTF-16 units in one text: piled-up combining marks make a single character very long. */
+  storedUnits: 8_000,
+  quotesInHall: 10_000,
+  templates: 200,
+  layersInTemplate: 60,
+  photosInTemplate: 3,
+  pastedBytes: MEGABYTE,
+  pickedPhotoBytes: 40 * MEGABYTE,
+  backupBytes: 500 * MEGABYTE,
+} as const;

@@ -1,0 +1,6 @@
+/** A failure whose message is written for the person using the app. */
+export class Refusal extends Error {}
+
+export function explain(error: unknown, otherwise: string): string {
+  return error instanceof Refusal ? error.message : otherwise;
+}

@@ -1,0 +1,4 @@
+export interface Contact {
+  id: string;
+  name: string;
+}
