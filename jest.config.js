@@ -18,7 +18,12 @@ module.exports = {
   testMatch: ['**/*.test.js'],
   testTimeout: 30_000,
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/nativeModules.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/setup/nativeModules.js',
+    '<rootDir>/test/setup/skia.js',
+  ],
+  transform: { '\\.ttf$': '<rootDir>/test/setup/fontPath.js' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

@@ -1,0 +1,75 @@
+import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
+
+import { CARD } from '@/constants/card';
+import type { QuoteContent } from '@/types/quote';
+import type { Layer } from '@/types/template';
+
+import { beginCard, composeLayer } from './layer.composer';
+import { loadLayer, unloadLayer, type CardSources } from './layer.loader';
+import { recordLayer, type Omission } from './layer.recorder';
+import { makeSurface } from './raster.surface';
+
+const JPEG_QUALITY = 95;
+
+export interface Card {
+  layers: readonly Layer[];
+  quote: QuoteContent;
+}
+
+export interface CardImage {
+  uri: string;
+  omissions: Omission[];
+}
+
+/** Layer by layer, so that one photo at most is decoded at a time. The caller disposes the image. */
+export async function drawCard({ layers, quote }: Card, sources: CardSources, width: number) {
+  const surface = makeSurface(width, Math.floor((width * CARD.height) / CARD.width));
+  try {
+    const canvas = surface.getCanvas();
+    const omissions: Omission[] = [];
+    beginCard(canvas, width);
+    for (const layer of layers) {
+      const loaded = await loadLayer(
+        layer,
+        quote,
+        sources,
+        width < CARD.width ? 'preview' : 'full',
+      );
+      const recorded = recordLayer(loaded);
+      unloadLayer(loaded);
+      composeLayer(canvas, recorded, layer);
+      recorded.picture.dispose();
+      if (recorded.omission) omissions.push(recorded.omission);
+    }
+    return { image: surface.makeImageSnapshot(), omissions };
+  } finally {
+    surface.dispose();
+  }
+}
+
+function encodeAndDispose<Encoded>(image: SkImage, encode: () => Encoded | null): Encoded {
+  try {
+    const encoded = encode();
+    if (!encoded) throw new Error('The card could not be encoded');
+    return encoded;
+  } finally {
+    image.dispose();
+  }
+}
+
+/** A card for a screen, `width` pixels wide. */
+export async function previewCard(
+  card: Card,
+  sources: CardSources,
+  width: number,
+): Promise<CardImage> {
+  const { image, omissions } = await drawCard(card, sources, width);
+  const jpeg = encodeAndDispose(image, () => image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY));
+  return { uri: `data:image/jpeg;base64,${jpeg}`, omissions };
+}
+
+/** The full-scale JPEG. */
+export async function exportCard(card: Card, sources: CardSources): Promise<Uint8Array> {
+  const { image } = await drawCard(card, sources, CARD.width);
+  return encodeAndDispose(image, () => image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY));
+}
