@@ -12,6 +12,7 @@ export const LIMITS = {
   layersInTemplate: 60,
   photosInTemplate: 3,
   pastedBytes: MEGABYTE,
+  pastedLines: 50_000,
   pickedPhotoBytes: 40 * MEGABYTE,
   backupBytes: 500 * MEGABYTE,
 } as const;
