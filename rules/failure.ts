@@ -4,3 +4,6 @@ export class Refusal extends Error {}
 export function explain(error: unknown, otherwise: string): string {
   return error instanceof Refusal ? error.message : otherwise;
 }
+
+export const explainUnread = (error: unknown): string =>
+  explain(error, 'Nothing has been changed or lost.');

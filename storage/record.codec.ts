@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { Refusal } from '@/rules/failure';
+
 const FORMAT_VERSION = 1;
 
 // AsyncStorage on iOS can lose a value that shrinks to 1,024 characters, so none is ever that short.
@@ -20,4 +22,13 @@ export function decodeRecord<T>(stored: string, schema: z.ZodMiniType<T>): Decod
   } catch {
     return { status: 'damaged' };
   }
+}
+
+/** Null when the record is damaged. Refuses one of a newer format, which must be left untouched. */
+export function openRecord<T>(stored: string, schema: z.ZodMiniType<T>): T | null {
+  const decoded = decodeRecord(stored, schema);
+  if (decoded.status === 'newer') {
+    throw new Refusal('This was saved by a newer Quipsake. Update the app to open it.');
+  }
+  return decoded.status === 'whole' ? decoded.value : null;
 }

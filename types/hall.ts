@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { daySchema, instantSchema, quoteSchema } from './quote';
+import { daySchema, instantSchema, quoteSchema, type Quote } from './quote';
 
 /** A cache of what the Compact Hall and the Halls screen show. The pages are the truth. */
 const summarySchema = z.object({
@@ -23,3 +23,17 @@ export const hallSchema = z.object({
 });
 export type Hall = z.infer<typeof hallSchema>;
 export type SummarizedHall = Hall & { summary: HallSummary };
+export type HallDetails = Omit<Hall, 'id' | 'summary'>;
+
+export interface HallContents {
+  hall: SummarizedHall;
+  /** Newest first. */
+  quotes: Quote[];
+  damagedCount: number;
+}
+
+/** A hall as a list offers it. */
+export interface HallChoice {
+  id: string;
+  label: string;
+}

@@ -1,0 +1,39 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+
+import type { Services } from '@/services';
+import type { Storage } from '@/storage';
+import type { HallDetails } from '@/types/hall';
+
+import type { DraftsState } from './drafts.slice';
+import type { FaultsState } from './faults.slice';
+import type { HallState } from './hall.slice';
+import type { Persistence } from './persistence';
+import type { SettingsState } from './settings.slice';
+import type { TemplatesState } from './templates.slice';
+
+export interface RootState {
+  hall: HallState;
+  templates: TemplatesState;
+  settings: SettingsState;
+  drafts: DraftsState;
+  faults: FaultsState;
+}
+
+export interface ThunkContext {
+  /** Fixed for the life of the store, so a late write can never land in the next chat. */
+  hallId: string;
+  /** What the host says of the hall, when it is the open chat's own. */
+  knownOfHall: Partial<HallDetails>;
+  services: Services;
+  storage: Storage;
+  persistence: Persistence;
+}
+
+/** Thunks reject when their work fails, and the caller says so. */
+export type Thunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  RootState,
+  ThunkContext,
+  UnknownAction
+>;
+export type Dispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;

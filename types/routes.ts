@@ -1,0 +1,17 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Routes = {
+  Hall: undefined;
+  Capture: { editedId?: string; sharedText?: string };
+  QuoteDetail: { quoteId: string };
+  Halls: undefined;
+  Settings: undefined;
+  Privacy: undefined;
+  Licenses: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export type Destination = {
+  [Name in keyof Routes]: { name: Name; params: Routes[Name] };
+}[keyof Routes];
