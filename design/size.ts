@@ -1,6 +1,7 @@
 export const size = {
   /** The least a thumb can hit. */
   target: 44,
+  pill: 36,
   control: 52,
   bar: 56,
   /** Content stops growing here on a tablet or in landscape. */

@@ -1,0 +1,47 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useTheme } from '@/design';
+import { useSharedText } from '@/hooks/useSharedText';
+import type { Stack } from '@/hooks/useStack';
+import type { Routes } from '@/types/routes';
+
+import { CaptureScreen } from './CaptureScreen';
+import { HallScreen } from './HallScreen';
+import { HallsScreen } from './HallsScreen';
+import { LicensesScreen } from './LicensesScreen';
+import { PrivacyScreen } from './PrivacyScreen';
+import { QuoteDetailScreen } from './QuoteDetailScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+const { Navigator: NativeStack, Screen } = createNativeStackNavigator<Routes>();
+
+export function Navigator({ stack: { overHall, open, setTopScreen } }: { stack: Stack }) {
+  const { colors, isDark } = useTheme();
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  useSharedText((sharedText) => open({ name: 'Capture', params: { sharedText } }));
+
+  return (
+    <NavigationContainer
+      theme={{
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background: colors.background },
+      }}
+      initialState={{ routes: overHall ? [{ name: 'Hall' }, overHall] : [{ name: 'Hall' }] }}
+      onStateChange={(state) => setTopScreen(state?.routes.at(-1)?.name)}
+      documentTitle={{ enabled: false }}
+    >
+      <NativeStack screenOptions={{ headerShown: false, animation }}>
+        <Screen name="Hall" component={HallScreen} />
+        <Screen name="Capture" component={CaptureScreen} />
+        <Screen name="QuoteDetail" component={QuoteDetailScreen} />
+        <Screen name="Halls" component={HallsScreen} />
+        <Screen name="Settings" component={SettingsScreen} />
+        <Screen name="Privacy" component={PrivacyScreen} />
+        <Screen name="Licenses" component={LicensesScreen} />
+      </NativeStack>
+    </NavigationContainer>
+  );
+}

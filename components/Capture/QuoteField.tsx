@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { Input, type InputHandle } from '@/components/ui/Input';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { LIMITS } from '@/constants/limits';
+import { useHostState } from '@/contexts/HostContext';
+import { quoteLength } from '@/rules/validation';
+
+import { FieldNote } from './FieldNote';
+import { useStyles } from './QuoteField.styles';
+
+interface QuoteFieldProps {
+  text: string;
+  problem: string | null;
+  onChange(text: string): void;
+}
+
+export function QuoteField({ text, problem, onChange }: QuoteFieldProps) {
+  const styles = useStyles();
+  const input = useRef<InputHandle>(null);
+  const [beganEmpty] = useState(text === '');
+  const isExpanded = useHostState('presentation') === 'expanded';
+  const length = quoteLength(text);
+  const isWrong = problem !== null && length > 0;
+
+  // The compact drawer has no keyboard, so the focus waits for the host to expand.
+  useEffect(() => {
+    if (isExpanded && beganEmpty) input.current?.focus();
+  }, [isExpanded, beganEmpty]);
+
+  return (
+    <Section label="Quote">
+      <Input
+        ref={input}
+        label="Quote"
+        placeholder="What did they say?"
+        variant="lead"
+        multiline
+        value={text}
+        onChangeText={onChange}
+        isInvalid={isWrong}
+        style={styles.input}
+      />
+      <View style={styles.footer}>
+        <View style={styles.note}>
+          {problem !== null && <FieldNote problem={problem} isWrong={isWrong} />}
+        </View>
+        <Text variant="caption" color={isWrong ? 'danger' : 'secondary'}>
+          {length} / {LIMITS.quoteCharacters}
+        </Text>
+      </View>
+    </Section>
+  );
+}

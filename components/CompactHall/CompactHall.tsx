@@ -1,0 +1,71 @@
+import { ScrollView, View } from 'react-native';
+
+import { HallNotices, type Resumable } from '@/components/Hall/HallNotices';
+import { HallPlaceholder } from '@/components/Hall/HallPlaceholder';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { TIGHT_SCALE } from '@/design';
+import { useHallTitle } from '@/hooks/useHallTitle';
+import { selectHall } from '@/store/hall.selectors';
+import { useAppSelector } from '@/store/store.hooks';
+
+import { useStyles } from './CompactHall.styles';
+import { PodiumRow } from './PodiumRow';
+
+interface CompactHallProps {
+  unfinished: Resumable | null;
+  onSeeAll(): void;
+  onOpenQuote(quoteId: string): void;
+  onSaveQuote(): void;
+}
+
+export function CompactHall({ unfinished, onSeeAll, onOpenQuote, onSaveQuote }: CompactHallProps) {
+  const styles = useStyles();
+  const title = useHallTitle();
+  const summary = useAppSelector((state) => selectHall(state)?.summary);
+
+  return (
+    <View style={styles.drawer}>
+      <ScrollView contentContainerStyle={styles.content}>
+        {summary?.count ? (
+          <>
+            <View style={styles.heading}>
+              <Text
+                role="heading"
+                variant="title"
+                maxScale={TIGHT_SCALE}
+                numberOfLines={1}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              <TextButton label={`See all ${summary.count}`} variant="strong" onPress={onSeeAll} />
+            </View>
+            <HallNotices unfinished={unfinished} />
+            <View style={styles.margins}>
+              <RowGroup>
+                {summary.top.map((quote, index) => (
+                  <PodiumRow
+                    key={quote.id}
+                    quote={quote}
+                    rank={index + 1}
+                    isTight={unfinished !== null}
+                    onPress={() => onOpenQuote(quote.id)}
+                  />
+                ))}
+              </RowGroup>
+            </View>
+          </>
+        ) : (
+          <>
+            <HallNotices unfinished={unfinished} />
+            <HallPlaceholder />
+          </>
+        )}
+      </ScrollView>
+      <Button label="Save quote" icon="add" onPress={onSaveQuote} style={styles.margins} />
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useStyles } from './Chip.styles';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  count?: number;
+  isOn?: boolean;
+}
+
+export function Chip({ label, onPress, count, isOn }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={count === undefined ? label : `${label} · ${count}`}
+      isOn={isOn}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.face, isOn && styles.on]}>
+        <Text
+          variant="label"
+          color={isOn ? 'accentText' : 'text'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {count !== undefined && (
+          <Text variant="caption" color={isOn ? 'accentText' : 'secondary'}>
+            · {count}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways, from screen margin to screen margin. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,26 @@
+import { corner, space, themedStyles } from '@/design';
+
+export const useStyles = themedStyles(({ colors }) => ({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: corner.md,
+  },
+  note: { borderColor: colors.bubbleBorder, backgroundColor: colors.bubble },
+  failure: { borderColor: colors.danger, backgroundColor: colors.surface },
+  // Any narrower, and the action drops to a line of its own.
+  message: {
+    flexGrow: 1,
+    flexBasis: 200,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+}));

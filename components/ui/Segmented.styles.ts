@@ -1,0 +1,22 @@
+import { corner, size, space, themedStyles } from '@/design';
+
+export const useStyles = themedStyles(({ colors }) => ({
+  group: { flexDirection: 'row', alignItems: 'center' },
+  track: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: size.pill,
+    borderRadius: corner.full,
+    backgroundColor: colors.well,
+  },
+  target: { flexGrow: 1, height: size.target, justifyContent: 'center' },
+  face: {
+    height: size.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: corner.full,
+  },
+  chosen: { backgroundColor: colors.accent },
+}));

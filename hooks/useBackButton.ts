@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Takes over Android's Back button while `isActive`. */
+export function useBackButton(onBack: () => void, isActive = true): void {
+  const back = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isActive || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      back();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}

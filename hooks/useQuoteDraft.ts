@@ -1,0 +1,50 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+
+import { today } from '@/rules/days';
+import { blankDraft, draftOf, fieldsOf, readsTheSame } from '@/rules/drafts';
+import { quoteProblems } from '@/rules/validation';
+import { draftChanged, draftDropped, selectDraft } from '@/store/drafts.slice';
+import { selectQuote } from '@/store/hall.selectors';
+import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
+import type { Draft } from '@/types/draft';
+import type { Routes } from '@/types/routes';
+
+/** Capture's form. Each change is copied to the store, so that it outlives the screen and the process. */
+export function useQuoteDraft({ editedId, sharedText }: Routes['Capture']) {
+  const dispatch = useAppDispatch();
+  const edited = useAppSelector((state) => selectQuote(state, editedId));
+  const unfinished = useAppSelector((state) => selectDraft(state, editedId));
+
+  const [untouched] = useState(() =>
+    edited ? draftOf(edited) : blankDraft(unfinished?.quoteId ?? randomUUID()),
+  );
+  const [draft, setDraft] = useState(
+    sharedText === undefined ? (unfinished ?? untouched) : { ...untouched, text: sharedText },
+  );
+  const [isRestored, setIsRestored] = useState(draft === unfinished);
+  const hasChanges = !readsTheSame(draft, untouched);
+
+  useEffect(() => {
+    dispatch(hasChanges ? draftChanged(draft) : draftDropped(draft.quoteId));
+  }, [dispatch, draft, hasChanges]);
+
+  const currentDay = today();
+  const fields = fieldsOf(draft, currentDay);
+  // A quote dated before a flight west may be ahead of the local calendar, and stays editable.
+  const latestDay = edited && edited.saidOn > currentDay ? edited.saidOn : currentDay;
+
+  return {
+    draft,
+    fields,
+    problems: quoteProblems(fields, latestDay),
+    hasChanges,
+    isRestored,
+    change: (change: Partial<Draft>) => setDraft((current) => ({ ...current, ...change })),
+    discard: () => dispatch(draftDropped(draft.quoteId)),
+    clear: () => {
+      setDraft(untouched);
+      setIsRestored(false);
+    },
+  };
+}
