@@ -1,3 +1,4 @@
+import type { FallbackFonts } from '@/services/fallback.fonts';
 import emoji from '@expo-google-fonts/noto-color-emoji/400Regular/NotoColorEmoji_400Regular.ttf';
 import sans from '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf';
 import arabic from '@expo-google-fonts/noto-sans-arabic/700Bold/NotoSansArabic_700Bold.ttf';
@@ -9,7 +10,6 @@ import chinese from '@expo-google-fonts/noto-sans-sc/700Bold/NotoSansSC_700Bold.
 import thai from '@expo-google-fonts/noto-sans-thai/700Bold/NotoSansThai_700Bold.ttf';
 import { Asset } from 'expo-asset';
 
-import type { FallbackFonts } from '@/services/fallback.fonts';
 
 // Best first: Japanese comes before Chinese, so that a text with kana gets Japanese forms of kanji.
 const NOTO_FONTS = [

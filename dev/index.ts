@@ -1,0 +1,20 @@
+import '@expo/metro-runtime';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKit from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { registerRootComponent } from 'expo';
+import { Asset } from 'expo-asset';
+
+import './phone/phone.css';
+import { loadSystemFont } from './system.font';
+
+async function start() {
+  await Promise.all([
+    LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKit).uri }),
+    loadSystemFont(),
+  ]);
+  // Nothing that imports Skia may be evaluated before it has loaded.
+  const { Phone } = await import('./phone/Phone');
+  registerRootComponent(Phone);
+}
+
+void start();

@@ -1,0 +1,34 @@
+import { App } from '@/app/App';
+
+import { chatHost, isTyping } from '../chat.host';
+import { useLive } from '../live.value';
+import { browserServices, hostlessServices } from '../services';
+import { switches } from '../switches';
+
+const KEYBOARD_SLIDE_MS = 250;
+
+const followFocus = () =>
+  isTyping.set(document.querySelector('.drawer :is(input, textarea):focus') !== null);
+
+export function Drawer({ isCompact }: { isCompact: boolean }) {
+  const { host } = useLive(switches);
+  const isHostless = host === 'missing';
+
+  return (
+    <main
+      className="drawer"
+      aria-label="Quipsake"
+      onFocus={followFocus}
+      onBlur={() => setTimeout(followFocus, KEYBOARD_SLIDE_MS)}
+    >
+      {!isHostless && host !== 'android' && (
+        <button
+          className="grabber"
+          aria-label={isCompact ? 'Expand drawer' : 'Collapse drawer'}
+          onClick={() => (isCompact ? chatHost.requestExpand() : chatHost.collapse())}
+        />
+      )}
+      <App key={String(isHostless)} services={isHostless ? hostlessServices : browserServices} />
+    </main>
+  );
+}

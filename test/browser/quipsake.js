@@ -1,0 +1,90 @@
+import { test as base, expect } from '@playwright/test';
+
+/** The app in the dev host, driven as a person would: by roles and names. */
+export class Quipsake {
+  constructor(page) {
+    this.page = page;
+    this.drawer = page.getByRole('main', { name: 'Quipsake' });
+    this.rows = this.drawer.getByRole('article');
+    this.dialog = this.drawer.getByRole('dialog');
+  }
+
+  async open(switches = {}) {
+    await this.page.goto(`/?${new URLSearchParams({ contacts: 'granted', ...switches })}`);
+    await this.drawer.waitFor();
+  }
+
+  /** Changes one of the dev host's switches under the running app. */
+  async flip(name, value) {
+    await this.page.getByRole('button', { name: 'Switches' }).click();
+    await this.page.locator(`select[name=${name}]`).selectOption(value);
+    await this.page.keyboard.press('Escape');
+  }
+
+  button(name, within = this.drawer) {
+    return within.getByRole('button', { name, exact: true });
+  }
+
+  field(name) {
+    return this.drawer.getByRole('textbox', { name, exact: true });
+  }
+
+  /** Text that a person can see and reach, so not that of a screen or drawer state out of sight. */
+  text(text) {
+    return this.drawer.getByText(text).and(this.page.locator(':visible:not([inert] *)'));
+  }
+
+  row(text) {
+    return this.rows.filter({ hasText: text });
+  }
+
+  /** Taps each in turn. */
+  async tap(...names) {
+    for (const name of names) await this.button(name).click();
+  }
+
+  async fillQuote(text, speaker) {
+    await this.field('Quote').fill(text);
+    await this.field('Speaker').fill(speaker);
+  }
+
+  /** From the Compact Hall or the Hall. Ends on the Hall. */
+  async saveQuote(text, speaker) {
+    await this.tap('Save quote');
+    await this.fillQuote(text, speaker);
+    await this.tap('Save');
+    await expect(this.text('Just saved')).toBeVisible();
+  }
+
+  /** From the Hall to Quote Detail. */
+  async openQuote(text) {
+    await this.row(text).getByText(text).click();
+    await expect(this.button('Copy citation')).toBeVisible();
+  }
+
+  async react(text, ...emoji) {
+    for (const name of emoji) await this.row(text).getByRole('button', { name }).click();
+  }
+
+  /** The rows' text from top to bottom. The list reuses rows, so the page's order is not the screen's. */
+  rowTexts() {
+    return this.rows.evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.innerText),
+    );
+  }
+}
+
+/** Every test also fails on an uncaught error or a console error. */
+export const test = base.extend({
+  app: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    await provide(new Quipsake(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
