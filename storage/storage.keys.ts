@@ -4,7 +4,8 @@ const hallPrefix = (hallId: string) => `hall/${encodeURIComponent(hallId)}/`;
 export const KEYS = {
   settings: 'settings',
   lastHall: 'last-hall',
-  templatePrefix: 'template/',
+  studioDraft: 'studio-draft',
+  template: (id: string) => `template/${id}`,
   hallPrefix,
   hallRecord: (hallId: string) => `${hallPrefix(hallId)}record`,
   drafts: (hallId: string) => `${hallPrefix(hallId)}drafts`,
