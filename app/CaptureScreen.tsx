@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { DateField } from '@/components/Capture/DateField';
 import { HallField } from '@/components/Capture/HallField';
+import { PasteButton } from '@/components/Capture/PasteButton';
 import { QuoteField } from '@/components/Capture/QuoteField';
 import { SpeakerField } from '@/components/Capture/SpeakerField';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +11,7 @@ import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { StorageFault } from '@/components/ui/StorageFault';
 import { TextButton } from '@/components/ui/TextButton';
 import { TopBar } from '@/components/ui/TopBar';
+import { useCapturePaste } from '@/hooks/useCapturePaste';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useQuoteDraft } from '@/hooks/useQuoteDraft';
@@ -19,7 +21,7 @@ import { firstProblem } from '@/rules/validation';
 import { useStyles } from '@/styles/capture.styles';
 import type { ScreenProps } from '@/types/routes';
 
-export function CaptureScreen({ route }: ScreenProps<'Capture'>) {
+export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
   const styles = useStyles();
   const goBack = useGoBack();
   const { draft, fields, problems, hasChanges, isRestored, change, clear, discard } = useQuoteDraft(
@@ -34,6 +36,13 @@ export function CaptureScreen({ route }: ScreenProps<'Capture'>) {
   const saving = useQuoteSaving(draft, fields, () => {
     allowLeaving();
     goBack();
+  });
+  const { paste, changeText, note } = useCapturePaste({
+    draft,
+    shared: route.params.shared,
+    change,
+    openAddMany: () =>
+      hasChanges ? navigation.navigate('AddMany') : navigation.replace('AddMany'),
   });
   const { scrollerProps, fieldProps, onFieldLayout } = useRaisedOnFocus();
 
@@ -70,8 +79,14 @@ export function CaptureScreen({ route }: ScreenProps<'Capture'>) {
         <QuoteField
           text={draft.text}
           problem={problems.text}
-          onChange={(text) => change({ text })}
+          onChange={changeText}
+          action={<PasteButton onPaste={paste} />}
         />
+        {note && (
+          <Notice message={note.message}>
+            <TextButton label="Keep as pasted" onPress={note.restore} />
+          </Notice>
+        )}
         <View onLayout={onFieldLayout}>
           <SpeakerField
             name={draft.speakerName}

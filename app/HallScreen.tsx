@@ -38,6 +38,7 @@ export function HallScreen({ navigation }: ScreenProps<'Hall'>) {
     onEdit: (editedId) => navigation.navigate('Capture', { editedId }),
   };
   const menu: MenuItem[] = [
+    { label: 'Add many', icon: 'list-outline', onPress: () => navigation.navigate('AddMany') },
     { label: 'Halls', icon: 'trophy-outline', onPress: () => navigation.navigate('Halls') },
     { label: 'Settings', icon: 'settings-outline', onPress: () => navigation.navigate('Settings') },
   ];

@@ -7,12 +7,14 @@ import { useSharedText } from '@/hooks/useSharedText';
 import type { Stack } from '@/hooks/useStack';
 import type { Routes } from '@/types/routes';
 
+import { AddManyScreen } from './AddManyScreen';
 import { CaptureScreen } from './CaptureScreen';
 import { HallScreen } from './HallScreen';
 import { HallsScreen } from './HallsScreen';
 import { LicensesScreen } from './LicensesScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 import { QuoteDetailScreen } from './QuoteDetailScreen';
+import { ReviewRowScreen } from './ReviewRowScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 const { Navigator: NativeStack, Screen } = createNativeStackNavigator<Routes>();
@@ -20,7 +22,7 @@ const { Navigator: NativeStack, Screen } = createNativeStackNavigator<Routes>();
 export function Navigator({ stack: { overHall, open, setTopScreen } }: { stack: Stack }) {
   const { colors, isDark } = useTheme();
   const animation = useReducedMotion() ? 'fade' : 'default';
-  useSharedText((sharedText) => open({ name: 'Capture', params: { sharedText } }));
+  useSharedText(open);
 
   return (
     <NavigationContainer
@@ -36,6 +38,8 @@ export function Navigator({ stack: { overHall, open, setTopScreen } }: { stack: 
       <NativeStack screenOptions={{ headerShown: false, animation }}>
         <Screen name="Hall" component={HallScreen} />
         <Screen name="Capture" component={CaptureScreen} />
+        <Screen name="AddMany" component={AddManyScreen} />
+        <Screen name="ReviewRow" component={ReviewRowScreen} />
         <Screen name="QuoteDetail" component={QuoteDetailScreen} />
         <Screen name="Halls" component={HallsScreen} />
         <Screen name="Settings" component={SettingsScreen} />

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { today } from '@/rules/days';
 import { blankDraft, draftOf, fieldsOf, readsTheSame } from '@/rules/drafts';
+import { withFill } from '@/rules/paste/filling';
 import { quoteProblems } from '@/rules/validation';
 import { draftChanged, draftDropped, selectDraft } from '@/store/drafts.slice';
 import { selectQuote } from '@/store/hall.selectors';
@@ -11,7 +12,7 @@ import type { Draft } from '@/types/draft';
 import type { Routes } from '@/types/routes';
 
 /** Capture's form. Each change is copied to the store, so that it outlives the screen and the process. */
-export function useQuoteDraft({ editedId, sharedText }: Routes['Capture']) {
+export function useQuoteDraft({ editedId, shared }: Routes['Capture']) {
   const dispatch = useAppDispatch();
   const edited = useAppSelector((state) => selectQuote(state, editedId));
   const unfinished = useAppSelector((state) => selectDraft(state, editedId));
@@ -20,7 +21,7 @@ export function useQuoteDraft({ editedId, sharedText }: Routes['Capture']) {
     edited ? draftOf(edited) : blankDraft(unfinished?.quoteId ?? randomUUID()),
   );
   const [draft, setDraft] = useState(
-    sharedText === undefined ? (unfinished ?? untouched) : { ...untouched, text: sharedText },
+    shared ? withFill(untouched, shared) : (unfinished ?? untouched),
   );
   const [isRestored, setIsRestored] = useState(draft === unfinished);
   const hasChanges = !readsTheSame(draft, untouched);

@@ -16,7 +16,7 @@ export function draftOf({ id, text, speakerName, speakerContactId, saidOn }: Quo
   return { quoteId: id, isEdit: true, text, speakerName, speakerContactId, saidOn };
 }
 
-export const fieldsOf = (draft: Draft, currentDay: Day): QuoteFields => ({
+export const fieldsOf = (draft: Pick<Draft, keyof QuoteFields>, currentDay: Day): QuoteFields => ({
   text: tidyText(draft.text),
   speakerName: tidyName(draft.speakerName),
   speakerContactId: draft.speakerContactId,

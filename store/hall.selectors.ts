@@ -9,7 +9,7 @@ import type { Hall } from '@/types/hall';
 import type { RootState } from './store.types';
 
 // Only the latest result is kept: each one may be the size of the hall.
-const createSelector = createSelectorCreator({
+export const createSelector = createSelectorCreator({
   memoize: lruMemoize,
   argsMemoize: lruMemoize,
 }).withTypes<RootState>();

@@ -9,7 +9,7 @@ import type { Quote } from '@/types/quote';
 import { hallRead, hallUnreadable, recordRead } from './hall.slice';
 import type { Thunk } from './store.types';
 
-const afterNextPaint = () =>
+export const afterNextPaint = () =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** Shows what storage now holds of this hall. Never rejects: a failure becomes the hall's state. */

@@ -9,6 +9,7 @@ import { faultsSlice } from './faults.slice';
 import { hallSlice } from './hall.slice';
 import { openHall } from './hall.thunks';
 import { createPersistence } from './persistence';
+import { reviewSlice } from './review.slice';
 import { settingsSlice } from './settings.slice';
 import type { ThunkContext } from './store.types';
 import { templatesSlice } from './templates.slice';
@@ -29,6 +30,7 @@ export function createHallStore(hallId: string, services: Services, storage: Sto
     reducer: combineReducers({
       hall: hallSlice.reducer,
       templates: templatesSlice.reducer,
+      review: reviewSlice.reducer,
       faults: faultsSlice.reducer,
       settings: persistence.persist(settingsSlice, storage.settingsCell()),
       drafts: persistence.persist(draftsSlice, storage.draftsCell(hallId)),

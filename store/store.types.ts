@@ -8,12 +8,14 @@ import type { DraftsState } from './drafts.slice';
 import type { FaultsState } from './faults.slice';
 import type { HallState } from './hall.slice';
 import type { Persistence } from './persistence';
+import type { ReviewState } from './review.slice';
 import type { SettingsState } from './settings.slice';
 import type { TemplatesState } from './templates.slice';
 
 export interface RootState {
   hall: HallState;
   templates: TemplatesState;
+  review: ReviewState;
   settings: SettingsState;
   drafts: DraftsState;
   faults: FaultsState;

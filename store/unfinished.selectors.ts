@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Destination } from '@/types/routes';
 
+import { selectHasList } from './review.slice';
 import type { RootState } from './store.types';
 
 export interface UnfinishedWork {
@@ -14,8 +15,13 @@ export const selectUnfinishedWork = createSelector(
   [
     (state: RootState) => state.drafts.value.at(-1)?.quoteId,
     (state: RootState) => state.drafts.value.at(-1)?.isEdit,
+    selectHasList,
   ],
-  (quoteId, isEdit): UnfinishedWork | null => {
+  (quoteId, isEdit, hasList): UnfinishedWork | null => {
+    // Ahead of a new quote, which "Save quote" also brings back.
+    if (hasList && !isEdit) {
+      return { description: 'your list', destination: { name: 'AddMany', params: undefined } };
+    }
     if (!quoteId) return null;
     return isEdit
       ? {

@@ -1,8 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Fill } from './paste';
+
 export type Routes = {
   Hall: undefined;
-  Capture: { editedId?: string; sharedText?: string };
+  Capture: { editedId?: string; shared?: Fill };
+  AddMany: undefined;
+  ReviewRow: { rowId: string };
   QuoteDetail: { quoteId: string };
   Halls: undefined;
   Settings: undefined;

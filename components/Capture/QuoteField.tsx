@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Input, type InputHandle } from '@/components/ui/Input';
@@ -15,9 +15,11 @@ interface QuoteFieldProps {
   text: string;
   problem: string | null;
   onChange(text: string): void;
+  /** Beside the label. */
+  action?: ReactNode;
 }
 
-export function QuoteField({ text, problem, onChange }: QuoteFieldProps) {
+export function QuoteField({ text, problem, onChange, action }: QuoteFieldProps) {
   const styles = useStyles();
   const input = useRef<InputHandle>(null);
   const [beganEmpty] = useState(text === '');
@@ -31,7 +33,7 @@ export function QuoteField({ text, problem, onChange }: QuoteFieldProps) {
   }, [isExpanded, beganEmpty]);
 
   return (
-    <Section label="Quote">
+    <Section label="Quote" action={action}>
       <Input
         ref={input}
         label="Quote"

@@ -1,6 +1,7 @@
 import type { DateOrder } from '@/types/paste';
 import type { Day } from '@/types/quote';
 
+import { today as currentDay } from '../days';
 import { plainForm } from './dates/plainForm';
 
 /** What the phone contributes to reading a date. */
@@ -32,3 +33,6 @@ export function pasteContext(locale: string, today: Day): PasteContext {
     orders: placeOfDay(locale, { year: 'numeric' }) === 2 ? ['year', ...orders] : orders,
   };
 }
+
+export const phoneContext = (): PasteContext =>
+  pasteContext(new Intl.DateTimeFormat().resolvedOptions().locale, currentDay());

@@ -7,6 +7,9 @@ import { readDate } from './dates/writtenDate';
 import { type Entry, recognizedEntry } from './entry';
 import { isBalanced } from './marks';
 
+/** More than a text and a name can take up together. */
+export const LONGEST_CITATION = 3 * LIMITS.storedUnits;
+
 const DASH_ENDING = /, ([A-Z][a-z]{2} \d\d?, \d{4})$/;
 const QUOTES_ENDING = /" \(([A-Z][a-z]{2} \d\d?, \d{4})\)$/;
 const DASH_JOINT = '" — ';
@@ -41,7 +44,7 @@ function cutQuotesStyle(body: string): Cut[] {
 
 /** The reverse of `cite`. */
 export function readOwnCitation(source: string, context: PasteContext): Entry | null {
-  if (source.length > 3 * LIMITS.storedUnits) return null;
+  if (source.length > LONGEST_CITATION) return null;
   const dashEnding = DASH_ENDING.exec(source);
   const ending = dashEnding ?? QUOTES_ENDING.exec(source);
   const date = readDate(ending?.[1] ?? '', context);

@@ -2,7 +2,7 @@ import { LIMITS } from '@/constants/limits';
 import type { PastedList } from '@/types/paste';
 
 import { Refusal } from '../failure';
-import { counted, tidyText, utf8Length } from '../text';
+import { counted, LINE_BREAK, tidyText, utf8Length } from '../text';
 import type { PasteContext } from './context';
 import { settleDates } from './dates/settleDates';
 import { type Entry, mostly } from './entry';
@@ -10,7 +10,7 @@ import { readLines } from './lines';
 import { withoutListMarker } from './listMarker';
 import { readLooseLines } from './looseLines';
 import { isBalanced } from './marks';
-import { readOwnCitation } from './ownCitation';
+import { LONGEST_CITATION, readOwnCitation } from './ownCitation';
 import { readQuoted } from './quoted';
 import { readTable } from './table/readTable';
 
@@ -19,17 +19,19 @@ export interface Paste extends PastedList {
   kind: 'message' | 'several' | 'text';
 }
 
-export function checkPasteSize(text: string): void {
+export function sizeProblem(text: string): string | null {
   const { pastedBytes, pastedLines } = LIMITS;
-  const over = (limit: string) =>
-    new Refusal(`That's over the limit of ${limit}. Paste it in parts.`);
+  const over = (limit: string) => `That's over the limit of ${limit}. Paste it in parts.`;
   if (text.length > pastedBytes || utf8Length(text) > pastedBytes) {
-    throw over(`${pastedBytes / 1e6} MB`);
+    return over(`${pastedBytes / 1e6} MB`);
   }
-  if (text.split(/\r\n?|\n/, pastedLines + 1).length > pastedLines) {
-    throw over(counted(pastedLines, 'line'));
-  }
+  const lines = text.split(LINE_BREAK, pastedLines + 1);
+  return lines.length > pastedLines ? over(counted(pastedLines, 'line')) : null;
 }
+
+/** Too long for one quote, which can be told without reading it. */
+export const isLongList = (text: string): boolean =>
+  text.length > LONGEST_CITATION && text.search(LINE_BREAK) >= 0;
 
 /** A list of citations also reads as one, whose text runs from the first mark to the last. */
 function isListOfCitations(text: string, context: PasteContext): boolean {
@@ -53,7 +55,8 @@ function readEntries(pasted: string, context: PasteContext): Entry[] {
 
 /** Reads whatever was pasted or shared. Refuses only text that is over a limit. */
 export function readPaste(pasted: string, context: PasteContext): Paste {
-  checkPasteSize(pasted);
+  const problem = sizeProblem(pasted);
+  if (problem) throw new Refusal(problem);
   const entries = readEntries(pasted, context);
   const recognized = entries.filter((entry) => entry.recognized);
   const isMessage = entries.length === 1 && recognized.some(({ text, aside }) => text && !aside);

@@ -38,6 +38,10 @@ export class Quipsake {
     return this.rows.filter({ hasText: text });
   }
 
+  copy(text) {
+    return this.page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+  }
+
   /** Taps each in turn. */
   async tap(...names) {
     for (const name of names) await this.button(name).click();

@@ -5,6 +5,9 @@ import type { PasteContext } from '../context';
 import type { Entry } from '../entry';
 import type { WrittenDate } from './writtenDate';
 
+// Enough of a time stamp to show which date is meant.
+const FIGURES = /\d+(?:[./-]\d+){2}|\d+\/\d+/;
+
 /** The orders that suit every date. If the dates disagree, all stay open. */
 function narrow(orders: DateOrder[], dates: WrittenDate[], suits: (day: Day) => boolean) {
   const fits = ({ readings }: WrittenDate, order: DateOrder): boolean => {
@@ -39,7 +42,11 @@ export function settleDates(entries: Entry[], context: PasteContext): PastedList
       return { ...quote, doubt: doubt ?? { about: 'date', cause } };
     }
     if (!other || other.day === taken.day) return { ...quote, saidOn: taken.day };
-    guess ??= { example: date.source, taken: taken.order, other: other.order };
+    guess ??= {
+      example: FIGURES.exec(date.source)?.[0] ?? date.source,
+      taken: taken.order,
+      other: other.order,
+    };
     return { ...quote, saidOn: taken.day, otherDay: other.day };
   });
   return { quotes, guess };

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+
+import { AddingProgress } from '@/components/AddMany/AddingProgress';
+import { ListSource } from '@/components/AddMany/ListSource';
+import { ReviewList } from '@/components/AddMany/ReviewList';
+import { Button } from '@/components/ui/Button';
+import { LoadingState } from '@/components/ui/ListState';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { useAddMany } from '@/hooks/useAddMany';
+import { isBlank } from '@/rules/text';
+import { selectReview } from '@/store/review.selectors';
+import { reviewList } from '@/store/review.thunks';
+import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
+import { useStyles } from '@/styles/capture.styles';
+import type { ScreenProps } from '@/types/routes';
+
+export function AddManyScreen({ navigation }: ScreenProps<'AddMany'>) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { add, leave } = useAddMany();
+  const { stage, source, progress, failure } = useAppSelector(({ review }) => review);
+  const count = useAppSelector(selectReview).selected.length;
+
+  return (
+    <Screen>
+      <TopBar title="Add many" leave={stage === 'adding' ? 'Back' : 'Cancel'} onLeave={leave}>
+        {stage === 'source' && (
+          <Button
+            label="Review"
+            shape="pill"
+            disabled={isBlank(source)}
+            onPress={() => dispatch(reviewList(source))}
+          />
+        )}
+        {stage === 'review' && (
+          <Button
+            label={`Add ${count.toLocaleString('en-US')}`}
+            icon="checkmark"
+            shape="pill"
+            disabled={count === 0}
+            onPress={add}
+          />
+        )}
+      </TopBar>
+      {failure !== null && (
+        <View style={styles.pinned}>
+          <Notice tone="failure" message={failure} />
+        </View>
+      )}
+      {stage === 'source' && <ListSource source={source} />}
+      {stage === 'reading' && <LoadingState />}
+      {stage === 'review' && (
+        <ReviewList onEdit={(rowId) => navigation.navigate('ReviewRow', { rowId })} />
+      )}
+      {stage === 'adding' && <AddingProgress {...progress} />}
+    </Screen>
+  );
+}

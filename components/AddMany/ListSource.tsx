@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+
+import { PasteButton } from '@/components/Capture/PasteButton';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Input } from '@/components/ui/Input';
+import { RowGroup } from '@/components/ui/Row';
+import { ScreenBody } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { sizeProblem } from '@/rules/paste/readPaste';
+import { isBlank } from '@/rules/text';
+import { listFailed, sourceChanged } from '@/store/review.slice';
+import { reviewList } from '@/store/review.thunks';
+import { useAppDispatch } from '@/store/store.hooks';
+
+import { useStyles } from './ListSource.styles';
+
+const KINDS: { icon: IconName; title: string; hint: string }[] = [
+  {
+    icon: 'list-outline',
+    title: 'A list from your notes',
+    hint: 'One to a line, like “Quote” - Name',
+  },
+  {
+    icon: 'grid-outline',
+    title: 'Rows from a spreadsheet',
+    hint: 'Quote, speaker and date, in any order',
+  },
+  {
+    icon: 'chatbubbles-outline',
+    title: 'Messages from a chat',
+    hint: 'Copied from WhatsApp or Telegram',
+  },
+];
+
+export function ListSource({ source }: { source: string }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+
+  function change(text: string) {
+    const problem = sizeProblem(text);
+    const wasPasted = isBlank(source) && text.trim().includes('\n');
+    if (problem) dispatch(listFailed(problem));
+    else if (wasPasted) void dispatch(reviewList(text));
+    else dispatch(sourceChanged(text));
+  }
+  const paste = (text: string) => dispatch(reviewList(source ? `${source}\n${text}` : text));
+
+  return (
+    <ScreenBody>
+      <Section label="List" action={<PasteButton onPaste={paste} />}>
+        <Input
+          label="List"
+          placeholder="Paste your group's quotes. You'll review them before any is added."
+          multiline
+          value={source}
+          onChangeText={change}
+          style={styles.input}
+        />
+      </Section>
+      <Section label="What you can paste">
+        <RowGroup>
+          {KINDS.map(({ icon, title, hint }) => (
+            <View key={title} style={styles.example}>
+              <Icon name={icon} color="accentText" />
+              <View style={styles.words}>
+                <Text>{title}</Text>
+                <Text variant="caption" color="secondary">
+                  {hint}
+                </Text>
+              </View>
+            </View>
+          ))}
+        </RowGroup>
+      </Section>
+    </ScreenBody>
+  );
+}
