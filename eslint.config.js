@@ -19,7 +19,11 @@ const LAYERS = [
   'design',
   'types',
 ];
-const SHIPPED = ['index.ts', 'modules/**/*.ts', ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`)];
+const SHIPPED = [
+  '{index,signpost}.ts',
+  'modules/**/*.ts',
+  ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),
+];
 
 const zones = [
   ...LAYERS.slice(1).map((layer, above) => ({
@@ -30,7 +34,7 @@ const zones = [
   { target: 'store', from: 'canvas', message: 'The store loads at launch; Skia must not.' },
   { target: LAYERS.slice(1), from: 'modules', message: 'Reach native code through services/.' },
   {
-    target: ['index.ts', 'modules', ...LAYERS],
+    target: ['index.ts', 'signpost.ts', 'modules', ...LAYERS],
     from: ['dev', 'test', 'bench'],
     message: 'Stand-ins and sample data never ship.',
   },
@@ -194,6 +198,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['components/ui/{Text,Input}.tsx'], rules: restrictImports('Text') },
+  {
+    // These run on Android or in the iOS container, never in the extension.
+    files: ['device/{share.host,settings.relay,text.scale}.ts'],
+    rules: restrictImports('AppState', 'Dimensions'),
+  },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },
 ]);

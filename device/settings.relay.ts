@@ -1,4 +1,3 @@
-// eslint-disable-next-line no-restricted-imports -- The container is an application, not an extension.
 import { Linking } from 'react-native';
 
 import { SETTINGS_LINK } from '@/constants/links';

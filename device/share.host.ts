@@ -1,11 +1,12 @@
-/* eslint-disable no-restricted-imports, no-restricted-properties -- Those bans guard the iOS extension; this is Android's host. */
 import { clearSharedPayloads, getSharedPayloads, shareAsync } from 'expo-sharing';
 import { AppState, Dimensions, Keyboard, type KeyboardMetrics, Linking } from 'react-native';
 
 import { Refusal } from '@/rules/failure';
 import type { HostBridge } from '@/services/host.bridge';
 
+import { absentHost } from './absent.host';
 import { trackSnapshot } from './host.snapshot';
+import { followTextScale } from './text.scale';
 
 // The app draws behind the navigation bar, which `height` leaves out. `screenY` counts it, but
 // falls short in the lower half of a split screen.
@@ -34,27 +35,19 @@ function takeSharedText() {
 
 /** Android's share sheet, which brings text in and takes cards out but names no conversation. */
 export function createShareHost(): HostBridge {
-  const { getSnapshot, subscribe, update } = trackSnapshot({
-    conversationId: null,
-    participantIds: [],
-    presentation: 'expanded',
-    canCollapse: false,
-    keyboardOverlap: 0,
-    textScale: Dimensions.get('window').fontScale,
-  });
-  Dimensions.addEventListener('change', ({ window }) => update({ textScale: window.fontScale }));
+  const { getSnapshot, subscribe, update } = trackSnapshot(absentHost.getSnapshot());
+  followTextScale(update);
+  /* eslint-disable no-restricted-properties -- Keyboard frames are real on Android. */
   Keyboard.addListener('keyboardDidHide', () => update({ keyboardOverlap: 0 }));
   Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) =>
     update({ keyboardOverlap: overlapOf(endCoordinates) }),
   );
+  /* eslint-enable no-restricted-properties */
 
   return {
+    ...absentHost,
     getSnapshot,
     subscribe,
-    getConversationId: () => null,
-    getLocalParticipantId: () => 'this-device',
-    requestExpand: async () => {},
-    collapse: () => {},
     onWillClose: onLeavingScreen,
     openSettings: () => Linking.openSettings(),
 

@@ -6,8 +6,10 @@ import path from 'node:path';
 
 import type { MessagesTarget } from '../withMessagesExtension';
 
-// The store wants equal versions, and iOS looks for a permission's text in both bundles.
+// The store wants equal versions, iOS looks for a permission's text in both bundles, and React
+// Native reads its settings from the bundle it runs in.
 const SHARED_KEYS = [
+  'CADisableMinimumFrameDurationOnPhone',
   'CFBundleDevelopmentRegion',
   'CFBundleDisplayName',
   'CFBundleExecutable',
@@ -19,6 +21,7 @@ const SHARED_KEYS = [
   'NSContactsUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'RCTMetroPort',
+  'UIViewControllerBasedStatusBarAppearance',
 ];
 
 const OWN_ENTRIES = {
