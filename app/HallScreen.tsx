@@ -9,6 +9,7 @@ import { HallPlaceholder } from '@/components/Hall/HallPlaceholder';
 import { QuoteList } from '@/components/Hall/QuoteList';
 import type { QuoteLinks } from '@/components/Hall/QuoteRow';
 import { Button } from '@/components/ui/Button';
+import { HeldWhileCovered } from '@/components/ui/HeldWhileCovered';
 import { EmptyState } from '@/components/ui/ListState';
 import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { useSheet } from '@/contexts/SheetContext';
@@ -74,15 +75,9 @@ export function HallScreen({ navigation }: ScreenProps<'Hall'>) {
           message="Try fewer words, or another speaker."
         />
       )}
-      {found.length > 0 && (
-        <QuoteList
-          quotes={found}
-          sort={find.sort}
-          terms={find.terms}
-          speakerKey={find.speakerKey}
-          links={links}
-        />
-      )}
+      <HeldWhileCovered>
+        {found.length > 0 && <QuoteList find={find} links={links} />}
+      </HeldWhileCovered>
       {find.terms.length === 0 && (
         <Button
           label="Save quote"

@@ -1,7 +1,6 @@
 import type { FileStore } from '@/services/file.store';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
-
 const MEDIA_TYPES: Record<string, string> = { jpg: 'image/jpeg', png: 'image/png' };
 
 /** Files in IndexedDB, so that they survive a reload. */

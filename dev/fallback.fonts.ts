@@ -10,7 +10,6 @@ import chinese from '@expo-google-fonts/noto-sans-sc/700Bold/NotoSansSC_700Bold.
 import thai from '@expo-google-fonts/noto-sans-thai/700Bold/NotoSansThai_700Bold.ttf';
 import { Asset } from 'expo-asset';
 
-
 // Best first: Japanese comes before Chinese, so that a text with kana gets Japanese forms of kanji.
 const NOTO_FONTS = [
   {

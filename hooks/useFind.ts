@@ -39,6 +39,7 @@ export function useFind() {
   return {
     isOffered,
     found,
+    highlightedId,
     query,
     setQuery,
     terms,

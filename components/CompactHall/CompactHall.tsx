@@ -41,7 +41,11 @@ export function CompactHall({ unfinished, onSeeAll, onOpenQuote, onSaveQuote }: 
               >
                 {title}
               </Text>
-              <TextButton label={`See all ${summary.count}`} variant="strong" onPress={onSeeAll} />
+              <TextButton
+                label={`See all ${summary.count.toLocaleString('en-US')}`}
+                variant="strong"
+                onPress={onSeeAll}
+              />
             </View>
             <HallNotices unfinished={unfinished} />
             <View style={styles.margins}>

@@ -1,11 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import type { Find } from '@/hooks/useFind';
 import { useSettledRanking } from '@/hooks/useSettledRanking';
-import { useAppSelector } from '@/store/store.hooks';
 import type { Quote } from '@/types/quote';
-import type { SortOrder } from '@/types/settings';
 
 import { GlidingCell, RerankedAtContext } from './GlidingCell';
 import { useStyles } from './QuoteList.styles';
@@ -14,41 +12,36 @@ import { QuoteRow, type QuoteLinks } from './QuoteRow';
 // Left on, the list would scroll after a row that changes rank.
 const NO_ANCHORING = { disabled: true };
 
-interface QuoteListProps {
-  /** Newest first. */
-  quotes: readonly Quote[];
-  sort: SortOrder;
-  terms: readonly string[];
-  speakerKey: string | null;
-  links: QuoteLinks;
-}
-
-export function QuoteList({ quotes, sort, terms, speakerKey, links }: QuoteListProps) {
+export function QuoteList({ find, links }: { find: Find; links: QuoteLinks }) {
+  const { found, sort, terms, speakerKey, highlightedId } = find;
   const styles = useStyles();
   const list = useRef<FlashListRef<Quote>>(null);
   const rerankedAt = useRef(-Infinity);
-  const { ordered, hold } = useSettledRanking(quotes, sort, () => {
+  const { ordered, hold } = useSettledRanking(found, sort, () => {
     rerankedAt.current = performance.now();
   });
 
-  const view = [sort, speakerKey, ...terms].join(' ');
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  // A save starts a new list at the saved quote, which is far cheaper than scrolling all the way there.
+  const [start, setStart] = useState<{ quoteId?: string; index?: number }>({});
+  if (highlightedId !== null && highlightedId !== start.quoteId) {
+    const index = ordered.findIndex(({ id }) => id === highlightedId);
+    setStart({ quoteId: highlightedId, index: index > 0 ? index : undefined });
+  }
 
-  const [isLaidOut, setIsLaidOut] = useState(false);
-  const isInSight = useIsFocused() && isLaidOut;
-  const highlightedId = useAppSelector(({ hall }) => hall.highlightedId);
-  const reveal = useEffectEvent((quoteId: string) => {
-    const index = ordered.findIndex(({ id }) => id === quoteId);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
-  });
+  const view = [sort, speakerKey, ...terms].join(' ');
+  const shown = useRef({ view, start });
   useEffect(() => {
-    if (isInSight && highlightedId) reveal(highlightedId);
-  }, [isInSight, highlightedId]);
+    const isNewView = view !== shown.current.view && start === shown.current.start;
+    if (isNewView) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shown.current = { view, start };
+  }, [view, start]);
 
   return (
     <RerankedAtContext value={rerankedAt}>
       <FlashList
+        key={start.quoteId}
         ref={list}
+        initialScrollIndex={start.index}
         data={ordered}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -59,7 +52,6 @@ export function QuoteList({ quotes, sort, terms, speakerKey, links }: QuoteListP
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onLoad={() => setIsLaidOut(true)}
       />
     </RerankedAtContext>
   );

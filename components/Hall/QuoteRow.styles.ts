@@ -24,6 +24,6 @@ export const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  speaker: { flexShrink: 1 },
+  speaker: { flex: 1 },
   underWords: { paddingLeft: space.lg + size.avatar.md + space.md, paddingRight: space.lg },
 }));

@@ -263,6 +263,12 @@
   display: none;
 }
 
+/* On a phone a covered screen keeps its size. Hidden by `display`, its list would measure every row as 0 high. */
+.drawer [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .keys {
   position: absolute;
   inset: auto 0 0;
