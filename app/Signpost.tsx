@@ -9,10 +9,10 @@ import { Frame } from './Frame';
 
 function SignpostScreen() {
   return (
-    <ScreenBody contentContainerStyle={useStyles().centered}>
+    <ScreenBody tabIndex={0} contentContainerStyle={useStyles().centered}>
       <Masthead />
       <Directions />
-      <Notice message="You can take this icon off your Home Screen: touch and hold it, then choose Remove App › Remove from Home Screen. Deleting the app deletes your quotes." />
+      <Notice message="Deleting this app deletes your quotes. To just put its icon away, touch and hold it, then choose Remove App › Remove from Home Screen." />
     </ScreenBody>
   );
 }

@@ -35,13 +35,13 @@ export function Directions() {
   const styles = useStyles();
   return (
     <RowGroup>
-      <Step action="1. Open a chat in Messages" hint="Each chat gets its own hall of fame.">
+      <Step action="1. Open a chat in Messages" hint="Each one has its own hall.">
         <Icon name="chatbubble" color="accentText" />
       </Step>
       <Step action="2. Tap the plus button" hint="It's beside the message field.">
         <Icon name="add" size="lg" color="accentText" />
       </Step>
-      <Step action="3. Choose Quipsake" hint="Scroll down the list if you don't see it.">
+      <Step action="3. Choose Quipsake" hint="It may be far down the list.">
         <Image source={icon} accessibilityLabel="" style={styles.picture} />
       </Step>
     </RowGroup>
