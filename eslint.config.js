@@ -204,5 +204,5 @@ module.exports = defineConfig([
     rules: restrictImports('AppState', 'Dimensions'),
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
-  { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },
+  { files: ['test/**/*.js', 'bench/**/*.check.js'], languageOptions: { globals: globals.jest } },
 ]);

@@ -23,8 +23,8 @@ const FALLBACK_REACH = { above: 0.98, below: 0.26, left: 0.03, right: 0.03 };
 const TALL_REACH = { above: 1.2, below: 0.6, left: 0.12, right: 0.12 };
 const EMOJI_REACH = { above: 0.96, below: 0.26 };
 const MARK_HEIGHT = 0.28;
-/** Covers smoothed edges and the alternate letters that a font swaps in. */
-const MARGIN = 0.02;
+/** For the alternate letters a font swaps in, and a last letter kerned into the space after it. */
+const MARGIN: Reach = { above: 0.04, below: 0.05, left: 0.02, right: 0.06 };
 
 const STEPS_PER_EM = 50;
 const WORD_STARTS = /(?<!\p{L})\S/gu;
@@ -73,8 +73,9 @@ function allowances(font: SkFont, { layer, text }: Slot): Partial<Reach>[] {
     if (run.script === 'emoji') {
       return { above: EMOJI_REACH.above * scale, below: EMOJI_REACH.below * scale };
     }
-    if (run.script === 'other') return hasTallScript(run.text) ? TALL_REACH : FALLBACK_REACH;
-    return font.getGlyphIDs(`H${run.text}`).includes(0) ? FALLBACK_REACH : {};
+    const isOwn = run.script === 'latin' && !font.getGlyphIDs(`H${run.text}`).includes(0);
+    if (isOwn) return {};
+    return hasTallScript(run.text) ? TALL_REACH : FALLBACK_REACH;
   });
 }
 
@@ -85,16 +86,17 @@ export function measureInk(slot: Slot): Ink {
   const capHeight = verticalReach(font, glyphsOf(font, 'H'), -1);
   font.dispose();
 
-  const halo = layer.shadow ? TEXT_SHADOW.drop + 2 * TEXT_SHADOW.blur : 0;
+  const halo = layer.shadow ? TEXT_SHADOW.drop + 3 * TEXT_SHADOW.blur : 0;
   const furthest = (side: keyof Reach) =>
-    Math.max(...reaches.map((reach) => reach[side] ?? 0)) + halo + MARGIN;
+    Math.max(...reaches.map((reach) => reach[side] ?? 0)) + halo + MARGIN[side];
   const piles = (text.match(LOOSE_MARKS) ?? []).map((marks) => marks.length * MARK_HEIGHT);
   const pile = Math.max(0, ...piles);
+  const sideways = Math.min(pile, MARK_HEIGHT) + Math.max(0, -layer.letterSpacing / layer.fontSize);
   return {
     above: furthest('above') + pile,
     below: furthest('below') + pile,
-    left: furthest('left') + Math.min(pile, MARK_HEIGHT),
-    right: furthest('right') + Math.min(pile, MARK_HEIGHT),
+    left: furthest('left') + sideways,
+    right: furthest('right') + sideways,
     capHeight,
   };
 }

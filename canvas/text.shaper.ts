@@ -3,12 +3,12 @@ import {
   Skia,
   TextAlign,
   TextDirection,
+  type SkPaint,
   type SkParagraph,
   type SkParagraphBuilder,
   type SkTextStyle,
 } from '@shopify/react-native-skia';
 
-import { TEXT_SHADOW } from '@/constants/card';
 import { FONTS } from '@/constants/fonts';
 import { isRightToLeft, splitRuns, type Run } from '@/rules/scripts';
 import type { TextLayer } from '@/types/template';
@@ -57,34 +57,40 @@ export const emojiScale = ({ fontId }: TextLayer): number =>
   Math.min(1, FONTS[fontId].lineHeight / EMOJI_HEIGHT);
 
 function runStyles({ layer, fonts }: Slot, runs: Run[]): Record<Run['script'], SkTextStyle> {
-  const shadow = {
-    color: Skia.Color(TEXT_SHADOW.color),
-    offset: { x: 0, y: TEXT_SHADOW.drop * EM },
-    blurRadius: TEXT_SHADOW.blur * EM,
-  };
   const display = {
     color: Skia.Color(layer.color),
     fontFamilies: [FONTS[layer.fontId].family, ...fonts.fallbackFamilies],
     fontSize: EM,
-    shadows: layer.shadow ? [shadow] : [],
   };
   const fallback = { ...display, fontFamilies: fonts.fallbackFamilies };
   // A font with a few letters of a script, such as π, would mix two faces inside a word.
   const isCovered = runs.every(
-    ({ script, text }) => script !== 'other' || !fonts.typeface.getGlyphIDs(text).includes(0),
+    (run) => run.script !== 'other' || !fonts.typeface.getGlyphIDs(run.text).includes(0),
   );
   return {
     latin: { ...display, letterSpacing: (layer.letterSpacing / layer.fontSize) * EM },
-    emoji: { ...fallback, fontSize: EM * emojiScale(layer), shadows: [] },
+    emoji: { ...fallback, fontSize: EM * emojiScale(layer) },
     other: isCovered ? display : { ...fallback, fontStyle: { weight: FontWeight.Bold } },
   };
 }
 
 /** The caller disposes the paragraph. */
-export function shapeText(slot: Slot, lineHeight: number): SkParagraph {
+export function shapeText(
+  slot: Slot,
+  lineHeight: number,
+  paints: [] | [foreground: SkPaint, background: SkPaint] = [],
+): SkParagraph {
   const builder = builderFor(slot, lineHeight);
   const runs = splitRuns(slot.text);
   const styles = runStyles(slot, runs);
-  for (const { script, text } of runs) builder.pushStyle(styles[script]).addText(text).pop();
-  return builder.build();
+  for (const { script, text } of runs)
+    builder
+      .pushStyle(styles[script], ...paints)
+      .addText(text)
+      .pop();
+  // Skia takes a lone run without spaces for one word, even in Chinese. A second run stops that.
+  return builder
+    .pushStyle({ ...styles.latin, fontSize: 1 })
+    .addText(' ')
+    .build();
 }

@@ -7,6 +7,7 @@ import hebrew from '@expo-google-fonts/noto-sans-hebrew/700Bold/NotoSansHebrew_7
 import japanese from '@expo-google-fonts/noto-sans-jp/700Bold/NotoSansJP_700Bold.ttf';
 import korean from '@expo-google-fonts/noto-sans-kr/700Bold/NotoSansKR_700Bold.ttf';
 import chinese from '@expo-google-fonts/noto-sans-sc/700Bold/NotoSansSC_700Bold.ttf';
+import thaana from '@expo-google-fonts/noto-sans-thaana/700Bold/NotoSansThaana_700Bold.ttf';
 import thai from '@expo-google-fonts/noto-sans-thai/700Bold/NotoSansThai_700Bold.ttf';
 import { Asset } from 'expo-asset';
 
@@ -20,6 +21,7 @@ const NOTO_FONTS = [
   { family: 'Noto Sans', file: sans, neededFor: /[\u0100-\u052f\u1d00-\u1fff\u2030-\u218f]/ },
   { family: 'Noto Sans Arabic', file: arabic, neededFor: /\p{Script=Arabic}|[،؛؟]/u },
   { family: 'Noto Sans Hebrew', file: hebrew, neededFor: /\p{Script=Hebrew}/u },
+  { family: 'Noto Sans Thaana', file: thaana, neededFor: /\p{Script=Thaana}/u },
   { family: 'Noto Sans Devanagari', file: devanagari, neededFor: /[\u0900-\u097f]/ },
   { family: 'Noto Sans Thai', file: thai, neededFor: /[\u0e00-\u0e7f]/ },
   {

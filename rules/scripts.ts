@@ -7,6 +7,8 @@ const EMOJI = /[\p{Emoji_Presentation}\u{1f000}-\u{1faff}]|\ufe0f|\u20e3/u;
 // Arabic to Myanmar, Khmer, and Vietnamese with its stacked accents.
 const TALL = /[\u0600-\u109f\u1780-\u17ff\u1ea0-\u1ef9\ufb50-\ufdff\ufe70-\ufefc]/;
 const SQUARE = /[\u3040-\u9fff\uac00-\ud7af]/;
+const INSIDE_KOREAN_WORD = /[가-힣](?=[가-힣])/g;
+const WORD_JOINER = '\u2060';
 
 export interface Run {
   /** Spaces, digits and punctuation count as Latin. */
@@ -16,6 +18,7 @@ export interface Run {
 
 function scriptOf(character: string): Run['script'] {
   if (EMOJI.test(character)) return 'emoji';
+  if (character === WORD_JOINER) return 'other';
   return LETTER.test(character) && !LATIN_ONLY.test(character) ? 'other' : 'latin';
 }
 
@@ -42,3 +45,7 @@ export function scriptLineHeight(text: string): number {
   if (hasTallScript(text)) return 1.5;
   return SQUARE.test(text) ? 1.3 : 0;
 }
+
+/** Korean has spaces, yet a line may by default end between any two of its syllables. */
+export const bindKoreanWords = (text: string): string =>
+  text.replace(INSIDE_KOREAN_WORD, `$&${WORD_JOINER}`);

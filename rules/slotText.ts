@@ -2,7 +2,7 @@ import type { QuoteContent } from '@/types/quote';
 import type { TextLayer } from '@/types/template';
 
 import { formatDay } from './days';
-import { isRightToLeft } from './scripts';
+import { bindKoreanWords, isRightToLeft } from './scripts';
 
 const APOSTROPHE = /(\p{L})'/gu;
 const SINGLE_QUOTED = /(^|[\s(“])'(\S[^']*)'(?!\p{L})/gu;
@@ -40,5 +40,6 @@ const toCapitals = (text: string) =>
 /** What a text slot shows of a quote. */
 export function slotText(layer: TextLayer, quote: QuoteContent): string {
   const text = curlMarks(boundText(layer, quote)).replace(/\t/g, ' ').trimEnd();
-  return (layer.capitals ? toCapitals(text) : text).normalize('NFC').replace(EXCESS_MARKS, '$1');
+  const cased = layer.capitals ? toCapitals(text) : text;
+  return bindKoreanWords(cased.normalize('NFC').replace(EXCESS_MARKS, '$1'));
 }

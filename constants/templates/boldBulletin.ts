@@ -29,7 +29,7 @@ export const boldBulletin = builtIn('bold-bulletin', 'Bold Bulletin', [
     color: WHITE,
     align: 'right',
   }),
-  text('quote', [72, 225, 936, 840], { ...QUOTE_SLOT, ...headline, fontSize: 112, color: BLACK }),
+  text('quote', [72, 225, 936, 840], { ...QUOTE_SLOT, ...headline, fontSize: 104, color: BLACK }),
   text('speaker', [104, 1132, 696, 106], {
     ...SPEAKER_SLOT,
     ...headline,

@@ -17,7 +17,7 @@ export async function loadSkia() {
   global.TextDecoder = expoDecoder;
 
   const { JsiSkApi } = require('@shopify/react-native-skia/lib/commonjs/skia/web');
-  global.SkiaApi = JsiSkApi(global.CanvasKit);
+  Object.assign(Skia, JsiSkApi(global.CanvasKit));
   jest
     .spyOn(Skia.Data, 'fromURI')
     .mockImplementation(async (path) => Skia.Data.fromBytes(await readFile(path)));
