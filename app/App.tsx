@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { ServicesContext, StorageContext } from '@/contexts/ServicesContext';
 import type { Services } from '@/services';
@@ -9,6 +9,7 @@ import { Frame } from './Frame';
 
 export function App({ services }: { services: Services }) {
   const [storage] = useState(() => createStorage(services));
+  useEffect(() => void storage.cardFiles.clearOld(), [storage]);
   return (
     <Frame host={services.host}>
       <ServicesContext value={services}>

@@ -37,6 +37,7 @@ export function HallScreen({ navigation }: ScreenProps<'Hall'>) {
   const links: QuoteLinks = {
     onOpen: (quoteId) => navigation.navigate('QuoteDetail', { quoteId }),
     onEdit: (editedId) => navigation.navigate('Capture', { editedId }),
+    onMakeCard: (quoteId) => navigation.navigate('TemplatePicker', { quoteId }),
   };
   const menu: MenuItem[] = [
     { label: 'Add many', icon: 'list-outline', onPress: () => navigation.navigate('AddMany') },

@@ -19,6 +19,9 @@ import { SettingsScreen } from './SettingsScreen';
 
 const { Navigator: NativeStack, Screen } = createNativeStackNavigator<Routes>();
 
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load Skia at launch.
+const cardScreens = (): typeof import('./cardScreens') => require('./cardScreens');
+
 export function Navigator({ stack: { overHall, open, setTopScreen } }: { stack: Stack }) {
   const { colors, isDark } = useTheme();
   const animation = useReducedMotion() ? 'fade' : 'default';
@@ -41,6 +44,8 @@ export function Navigator({ stack: { overHall, open, setTopScreen } }: { stack: 
         <Screen name="AddMany" component={AddManyScreen} />
         <Screen name="ReviewRow" component={ReviewRowScreen} />
         <Screen name="QuoteDetail" component={QuoteDetailScreen} />
+        <Screen name="TemplatePicker" getComponent={() => cardScreens().TemplatePickerScreen} />
+        <Screen name="CardPreview" getComponent={() => cardScreens().CardPreviewScreen} />
         <Screen name="Halls" component={HallsScreen} />
         <Screen name="Settings" component={SettingsScreen} />
         <Screen name="Privacy" component={PrivacyScreen} />

@@ -4,6 +4,7 @@ import { HallChooser } from '@/components/Halls/HallChooser';
 import { Byline } from '@/components/Quote/Byline';
 import { QuoteBubble } from '@/components/Quote/QuoteBubble';
 import { ReactionPills } from '@/components/Quote/ReactionPills';
+import { Button } from '@/components/ui/Button';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
@@ -33,6 +34,11 @@ export function QuoteDetailScreen({ route, navigation }: ScreenProps<'QuoteDetai
           <QuoteBubble text={quote.text} />
           <Byline quote={quote} />
           <ReactionPills quote={quote} size="large" onReact={(emoji) => react(quote, emoji)} />
+          <Button
+            label="Make card"
+            icon="image-outline"
+            onPress={() => navigation.navigate('TemplatePicker', { quoteId: quote.id })}
+          />
           <RowGroup>
             <Row label="Copy citation" icon="copy-outline" onPress={() => copyCitation(quote)} />
             <Row

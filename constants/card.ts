@@ -7,4 +7,7 @@ export const PHOTO_EDGE = { full: 2048, preview: 1024 } as const;
 export const CARD_PAPER = '#FFFFFF';
 
 /** `drop` and `blur` are in ems. */
-export const TEXT_SHADOW = { color: '#00000099', drop: 0.04, blur: 0.05 } as const;
+export const TEXT_SHADOW = { color: '#00000099', drop: 0.03, blur: 0.04 } as const;
+
+/** The most pixels that a card on a screen gets for each point, and across. */
+export const PREVIEW_LIMIT = { density: 2, width: 820 } as const;

@@ -5,6 +5,7 @@ import { draftSchema } from '@/types/draft';
 import { settingsSchema } from '@/types/settings';
 import { studioDraftSchema } from '@/types/studio';
 
+import { CardFiles } from './card.files';
 import { FileSweeper } from './file.sweeper';
 import { GuardedCell } from './guarded.cell';
 import { HallStorage } from './hall.storage';
@@ -14,7 +15,7 @@ import { createTaskQueue } from './task.queue';
 import { TemplateStorage } from './template.storage';
 
 /** One for the life of the process, so a write from the last chat is done before the next one reads. */
-export function createStorage({ repository, documents }: Services) {
+export function createStorage({ repository, documents, cache }: Services) {
   const enqueue = createTaskQueue();
   const cell = <Value>(key: string, schema: z.ZodMiniType<Value>) =>
     new GuardedCell(repository, enqueue, key, schema);
@@ -28,6 +29,7 @@ export function createStorage({ repository, documents }: Services) {
     lastHall: createLastHall(cell(KEYS.lastHall, z.string()), halls),
     templates,
     sweeper: new FileSweeper(documents, templates, studioDraftCell()),
+    cardFiles: new CardFiles(cache),
     // Each caller gets a cell of its own, because the guard is about what that caller has read.
     settingsCell: () => cell(KEYS.settings, settingsSchema),
     draftsCell: (hallId: string) => cell(KEYS.drafts(hallId), z.array(draftSchema)),

@@ -8,6 +8,8 @@ export type Routes = {
   AddMany: undefined;
   ReviewRow: { rowId: string };
   QuoteDetail: { quoteId: string };
+  TemplatePicker: { quoteId: string };
+  CardPreview: { quoteId: string; templateId: string };
   Halls: undefined;
   Settings: undefined;
   Privacy: undefined;

@@ -5,6 +5,7 @@ import { ReactionPills } from '@/components/Quote/ReactionPills';
 import { Avatar } from '@/components/ui/Avatar';
 import { MarkedText } from '@/components/ui/MarkedText';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { TIGHT_SCALE } from '@/design';
 import { useQuoteActions } from '@/hooks/useQuoteActions';
@@ -18,6 +19,7 @@ import { SwipeActions, type SwipeAction } from './SwipeActions';
 export interface QuoteLinks {
   onOpen(quoteId: string): void;
   onEdit(quoteId: string): void;
+  onMakeCard(quoteId: string): void;
 }
 
 interface QuoteRowProps {
@@ -78,6 +80,11 @@ export const QuoteRow = memo(function QuoteRow({ quote, terms, links, onReacting
               <Text role="status" variant="label" color="secondary" maxScale={TIGHT_SCALE}>
                 Just saved
               </Text>
+              <TextButton
+                label="Make card"
+                icon="image-outline"
+                onPress={() => links.onMakeCard(quote.id)}
+              />
             </View>
           )}
         </View>

@@ -1,7 +1,5 @@
-// Real Skia, from CanvasKit. A test that draws calls `beforeAll(loadSkia)`; no other pays for it.
+// A test that draws fills `Skia` in with `beforeAll(loadSkia)`; no other pays for loading it.
 jest.mock('@shopify/react-native-skia', () => ({
   ...require('@shopify/react-native-skia/lib/commonjs/skia/types'),
-  get Skia() {
-    return global.SkiaApi;
-  },
+  Skia: {},
 }));

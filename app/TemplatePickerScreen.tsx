@@ -1,0 +1,31 @@
+import { TemplateGrid } from '@/components/Card/TemplateGrid';
+import { TemplateNotices } from '@/components/Card/TemplateNotices';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { BUILT_IN_TEMPLATES } from '@/constants/templates';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useTemplates } from '@/hooks/useTemplates';
+import { selectQuote } from '@/store/hall.selectors';
+import { useAppSelector } from '@/store/store.hooks';
+import type { ScreenProps } from '@/types/routes';
+
+export function TemplatePickerScreen({ route, navigation }: ScreenProps<'TemplatePicker'>) {
+  const { quoteId } = route.params;
+  const goBack = useGoBack();
+  const quote = useAppSelector((state) => selectQuote(state, quoteId));
+  const own = useTemplates();
+
+  return (
+    <Screen>
+      <TopBar title="Choose a template" onLeave={goBack} />
+      <TemplateNotices {...own} />
+      {quote && (
+        <TemplateGrid
+          templates={[...BUILT_IN_TEMPLATES, ...own.templates]}
+          quote={quote}
+          onChoose={({ id }) => navigation.navigate('CardPreview', { quoteId, templateId: id })}
+        />
+      )}
+    </Screen>
+  );
+}

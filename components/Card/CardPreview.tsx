@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import type { Card } from '@/canvas/card.renderer';
+import { Button } from '@/components/ui/Button';
+import { ScreenBody } from '@/components/ui/Screen';
+import { CARD } from '@/constants/card';
+import { useCardDelivery } from '@/hooks/useCardDelivery';
+import { useCardImage } from '@/hooks/useCardImage';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { cite } from '@/rules/citation';
+
+import { CardFace } from './CardFace';
+import { CardNotice } from './CardNotice';
+import { useStyles } from './CardPreview.styles';
+
+interface CardPreviewProps {
+  card: Card;
+  onStaged(): void;
+}
+
+export function CardPreview({ card, onStaged }: CardPreviewProps) {
+  const styles = useStyles();
+  const [stage, onLayout] = useMeasuredSize();
+  // Drawn for the stage's whole width, so that a notice taking some height does not redraw it.
+  const preview = useCardImage(card, stage?.width ?? 0);
+  const { send, isSending, save, isSaving, problem } = useCardDelivery(card, onStaged);
+
+  return (
+    <ScreenBody contentContainerStyle={styles.body}>
+      <View onLayout={onLayout} style={styles.stage}>
+        {stage && (
+          <View style={styles.centered}>
+            <CardFace
+              uri={preview.image?.uri}
+              width={Math.min(stage.width, (stage.height * CARD.width) / CARD.height)}
+              description={`Card: ${cite(card.quote, 'dash')}`}
+              hasFailed={preview.hasFailed}
+            />
+          </View>
+        )}
+      </View>
+      <View style={styles.actions}>
+        <CardNotice preview={preview} problem={problem} />
+        <Button label="Send" icon="arrow-up-circle" isBusy={isSending} onPress={send} />
+        <Button
+          label="Save to Photos"
+          icon="download-outline"
+          tone="outlined"
+          isBusy={isSaving}
+          onPress={save}
+        />
+      </View>
+    </ScreenBody>
+  );
+}
