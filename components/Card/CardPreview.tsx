@@ -11,7 +11,7 @@ import { cite } from '@/rules/citation';
 
 import { CardFace } from './CardFace';
 import { CardNotice } from './CardNotice';
-import { useStyles } from './CardPreview.styles';
+import { SIDE_BY_SIDE_ASPECT, useStyles } from './CardPreview.styles';
 
 interface CardPreviewProps {
   card: Card;
@@ -20,14 +20,19 @@ interface CardPreviewProps {
 
 export function CardPreview({ card, onStaged }: CardPreviewProps) {
   const styles = useStyles();
-  const [stage, onLayout] = useMeasuredSize();
+  const [body, onBodyLayout] = useMeasuredSize();
+  const [stage, onStageLayout] = useMeasuredSize();
+  const isWide = body !== null && body.width > SIDE_BY_SIDE_ASPECT * body.height;
   // Drawn for the stage's whole width, so that a notice taking some height does not redraw it.
   const preview = useCardImage(card, stage?.width ?? 0);
   const { send, isSending, save, isSaving, problem } = useCardDelivery(card, onStaged);
 
   return (
-    <ScreenBody contentContainerStyle={styles.body}>
-      <View onLayout={onLayout} style={styles.stage}>
+    <ScreenBody
+      onLayout={onBodyLayout}
+      contentContainerStyle={[styles.body, isWide && styles.wideBody]}
+    >
+      <View onLayout={onStageLayout} style={styles.stage}>
         {stage && (
           <View style={styles.centered}>
             <CardFace
@@ -39,7 +44,7 @@ export function CardPreview({ card, onStaged }: CardPreviewProps) {
           </View>
         )}
       </View>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isWide && styles.sideActions]}>
         <CardNotice preview={preview} problem={problem} />
         <Button label="Send" icon="arrow-up-circle" isBusy={isSending} onPress={send} />
         <Button

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { TIGHT_SCALE } from '@/design';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { QuoteContent } from '@/types/quote';
 import type { Template } from '@/types/template';
@@ -37,7 +38,7 @@ export function TemplateGrid({ templates, quote, onChoose }: TemplateGridProps) 
                 quote={quote}
                 width={grid.cardWidth}
               />
-              <Text variant="strong" numberOfLines={2}>
+              <Text variant="strong" maxScale={TIGHT_SCALE} numberOfLines={2}>
                 {item.name}
               </Text>
             </Touchable>
