@@ -41,54 +41,57 @@ export const QuoteRow = memo(function QuoteRow({ quote, terms, links, onReacting
 
   return (
     <SwipeActions itemId={quote.id} actions={actions}>
-      <View role="article" style={[styles.row, isHighlighted && styles.highlighted]}>
-        <Touchable
-          onPress={() => links.onOpen(quote.id)}
-          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-          }
-          style={styles.summary}
-        >
-          <Avatar name={quote.speakerName} />
-          <View style={styles.words}>
-            <View style={styles.line}>
-              <MarkedText terms={terms} variant="strong" numberOfLines={1} style={styles.speaker}>
-                {quote.speakerName}
+      {(isSwiped) => (
+        <View role="article" style={[styles.row, isHighlighted && styles.highlighted]}>
+          <Touchable
+            onPress={isSwiped ? undefined : () => links.onOpen(quote.id)}
+            accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+            }
+            style={styles.summary}
+          >
+            <Avatar name={quote.speakerName} />
+            <View style={styles.words}>
+              <View style={styles.line}>
+                <MarkedText terms={terms} variant="strong" numberOfLines={1} style={styles.speaker}>
+                  {quote.speakerName}
+                </MarkedText>
+                <Text variant="caption" color="secondary" maxScale={TIGHT_SCALE}>
+                  {formatDay(quote.saidOn)}
+                </Text>
+              </View>
+              <MarkedText terms={terms} numberOfLines={3}>
+                {quote.text}
               </MarkedText>
-              <Text variant="caption" color="secondary" maxScale={TIGHT_SCALE}>
-                {formatDay(quote.saidOn)}
-              </Text>
             </View>
-            <MarkedText terms={terms} numberOfLines={3}>
-              {quote.text}
-            </MarkedText>
+          </Touchable>
+          <View style={styles.underWords}>
+            <ReactionPills
+              quote={quote}
+              size="small"
+              onTouch={() => onReacting(quote)}
+              onReact={(emoji) => {
+                if (isSwiped) return;
+                onReacting(quote);
+                react(quote, emoji);
+              }}
+            />
+            {isHighlighted && (
+              <View style={styles.line}>
+                <Text role="status" variant="label" color="secondary" maxScale={TIGHT_SCALE}>
+                  Just saved
+                </Text>
+                <TextButton
+                  label="Make card"
+                  icon="image-outline"
+                  onPress={() => links.onMakeCard(quote.id)}
+                />
+              </View>
+            )}
           </View>
-        </Touchable>
-        <View style={styles.underWords}>
-          <ReactionPills
-            quote={quote}
-            size="small"
-            onTouch={() => onReacting(quote)}
-            onReact={(emoji) => {
-              onReacting(quote);
-              react(quote, emoji);
-            }}
-          />
-          {isHighlighted && (
-            <View style={styles.line}>
-              <Text role="status" variant="label" color="secondary" maxScale={TIGHT_SCALE}>
-                Just saved
-              </Text>
-              <TextButton
-                label="Make card"
-                icon="image-outline"
-                onPress={() => links.onMakeCard(quote.id)}
-              />
-            </View>
-          )}
         </View>
-      </View>
+      )}
     </SwipeActions>
   );
 });

@@ -12,5 +12,4 @@ export const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.well,
   },
   destructive: { backgroundColor: colors.danger },
-  shield: { position: 'absolute', inset: 0 },
 }));

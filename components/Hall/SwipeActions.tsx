@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -20,7 +20,8 @@ interface SwipeActionsProps {
   /** The list reuses rows, so one that is given another item closes. */
   itemId: string;
   actions: readonly SwipeAction[];
-  children: ReactNode;
+  /** While the row is open, the end of the swipe or the tap that closes it must not also press it. */
+  children(isOpen: boolean): ReactNode;
 }
 
 export function SwipeActions({ itemId, actions, children }: SwipeActionsProps) {
@@ -67,9 +68,7 @@ export function SwipeActions({ itemId, actions, children }: SwipeActionsProps) {
       onSwipeableOpenStartDrag={() => setOpenId(itemId)}
       onSwipeableClose={() => setOpenId(null)}
     >
-      {children}
-      {/* Takes the end of the swipe and the next tap, which would otherwise press the row. */}
-      {isOpen && <Pressable aria-hidden tabIndex={-1} onPress={close} style={styles.shield} />}
+      {children(isOpen)}
     </Swipeable>
   );
 }

@@ -47,7 +47,8 @@ export function HallRow({ hall, onOpen, onChanged, onDeleted }: HallRowProps) {
     <View style={styles.row}>
       <Row
         label={hall.label}
-        detail={hall.isOpen ? `Open now · ${hall.detail}` : hall.detail}
+        detail={hall.detail}
+        isOn={hall.isOpen}
         trailing={hall.isOpen && <Icon name="checkmark-circle" color="accent" />}
         onPress={onOpen}
       />

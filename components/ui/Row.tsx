@@ -13,6 +13,7 @@ export interface RowProps extends AccessibilityProps {
   icon?: IconName;
   trailing?: ReactNode;
   isDestructive?: boolean;
+  isOn?: boolean;
 }
 
 export function Row({

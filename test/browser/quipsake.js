@@ -1,5 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
+import { storedPages } from '../support/pages';
+
 /** The app in the dev host, driven as a person would: by roles and names. */
 export class Quipsake {
   constructor(page) {
@@ -12,6 +14,18 @@ export class Quipsake {
   async open(switches = {}) {
     await this.page.goto(`/?${new URLSearchParams({ contacts: 'granted', ...switches })}`);
     await this.drawer.waitFor();
+  }
+
+  /** Before `open`: puts quotes in a hall's storage, oldest first. A reload does not do it again. */
+  async store(quotes, hallId = 'brunch') {
+    await this.page.addInitScript(
+      (pages) => {
+        if (sessionStorage.getItem(pages[0][0])) return;
+        sessionStorage.setItem(pages[0][0], 'stored');
+        for (const [key, value] of pages) localStorage.setItem(key, value);
+      },
+      storedPages(hallId, quotes),
+    );
   }
 
   /** Changes one of the dev host's switches under the running app. */
