@@ -2,7 +2,7 @@
 const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800\ufff9-\ufffc]/u;
 // Leaves out joiners, variation selectors and tags, which end emoji, flags and Indic words.
 const PADDING = /[\s\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\u2800\u3164]/;
-export const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const DEBRIS = /(?![\n\t])[\p{Cc}\p{Cs}\ufeff\ufffc]/gu;
 
 export const isBlank = (text: string): boolean => !VISIBLE.test(text);

@@ -51,7 +51,7 @@ export function ListSource({ source }: { source: string }) {
       <Section label="List" action={<PasteButton onPaste={paste} />}>
         <Input
           label="List"
-          placeholder="Paste your group's quotes. You'll review them before any is added."
+          placeholder="Paste your group's quotes to review them"
           multiline
           value={source}
           onChangeText={change}

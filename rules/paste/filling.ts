@@ -21,7 +21,8 @@ function describe(speakerName: string, saidOn: Day | null, guess: OrderGuess | n
 
 export function fillFrom(pasted: string, message: PastedList | null, draft = EMPTY_FORM): Fill {
   const quote = message?.quotes[0];
-  const typed = draft.text;
+  // A second tap on Paste does not double the text.
+  const typed = draft.text === tidyText(pasted) ? '' : draft.text;
   const underTyped = (text: string): string => tidyText(`${tidyText(typed)}\n${text}`);
   const asPasted = underTyped(pasted);
   if (!quote) return { typed, asPasted, text: asPasted, ...NOTHING_READ };
@@ -45,7 +46,7 @@ export const withFill = (draft: Draft, fill: Fill): Draft => ({
 /** Takes out what a paste filled in, and leaves whatever the user has set since. */
 export const withoutFill = (draft: Draft, fill: Fill | null): Draft => ({
   ...draft,
-  ...(draft.text === fill?.text && { text: fill.typed }),
+  ...(draft.text === fill?.text && fill.note !== null && { text: fill.typed }),
   ...(draft.speakerName === fill?.speakerName && !draft.speakerContactId && { speakerName: '' }),
   ...(draft.saidOn === fill?.saidOn && { saidOn: null }),
 });

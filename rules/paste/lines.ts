@@ -22,7 +22,7 @@ interface Line {
 }
 
 /** The lines below one line, up to the next message or the first that `stops`. */
-type LinesBelow = (stops: (line: Line, count: number) => boolean) => Line[];
+type LinesBelow = (stops: (line: Line, above: Line[]) => boolean) => Line[];
 
 interface Taken {
   entry: Entry;
@@ -40,11 +40,12 @@ function readLine(raw: string, context: PasteContext): Line {
   return { raw, bare, isItem, start: itemStart, quoted: readQuoted(bare, context) };
 }
 
-function takeMessage({ start, isItem }: Line, below: LinesBelow): Taken | null {
+function takeMessage({ start, isItem }: Line, below: LinesBelow, isChat: boolean): Taken | null {
   if (!start) return null;
-  const more = below((line, count) => {
-    const hasBody = start.body !== '' || count > 0;
-    return hasBody && (line.quoted !== null || (isItem && line.isItem));
+  const more = below((line, above) => {
+    if (start.body === '' && above.length === 0) return false;
+    const standsApart = !isChat || above.at(-1)?.bare === '';
+    return (line.quoted !== null && standsApart) || (isItem && line.isItem);
   }).map(({ raw }) => raw);
   return { entry: messageEntry(start, more), moreLines: more.length };
 }
@@ -52,7 +53,9 @@ function takeMessage({ start, isItem }: Line, below: LinesBelow): Taken | null {
 /** A quote of several lines, or one with its name on the line below. */
 function takeLongQuote(first: Line, below: LinesBelow, context: PasteContext): Taken | null {
   if (first.quoted || !OPENS_QUOTE.test(first.bare)) return null;
-  const more = below((line, count) => line.quoted !== null || count >= MOST_LINES_IN_A_QUOTE);
+  const more = below(
+    (line, above) => line.quoted !== null || above.length >= MOST_LINES_IN_A_QUOTE,
+  );
   const dashesAreBullets = STARTS_WITH_DASH.test(first.raw);
   const last = more.findIndex(({ raw }, index) => {
     const mayBeSigned = !dashesAreBullets && ENDS_IN_MARK.test((more[index - 1] ?? first).bare);
@@ -67,6 +70,8 @@ function takeLongQuote(first: Line, below: LinesBelow, context: PasteContext): T
 /** Parts text into its messages, its quotes, and the lines that are neither. */
 export function readLines(text: string, context: PasteContext): Entry[] {
   const lines = text.split('\n').map((raw) => readLine(raw, context));
+  const isChat =
+    lines.filter((line) => line.start).length >= lines.filter((line) => line.quoted).length;
   const entries: Entry[] = [];
   let next = 0;
   for (const [at, line] of lines.entries()) {
@@ -74,12 +79,12 @@ export function readLines(text: string, context: PasteContext): Entry[] {
     const below: LinesBelow = (stops) => {
       const found: Line[] = [];
       for (let other = lines[at + 1]; other; other = lines[at + 1 + found.length]) {
-        if (other.start || stops(other, found.length)) break;
+        if (other.start || stops(other, found)) break;
         found.push(other);
       }
       return found;
     };
-    const taken = takeMessage(line, below) ?? takeLongQuote(line, below, context);
+    const taken = takeMessage(line, below, isChat) ?? takeLongQuote(line, below, context);
     entries.push(taken?.entry ?? line.quoted ?? plainEntry(line.bare));
     next = at + 1 + (taken?.moreLines ?? 0);
   }

@@ -2,7 +2,7 @@ import { QUOTATION_MARK } from './marks';
 
 const BULLET = '[•◦▪▫‣⁃·●○■□◆☐☑✓✔✅➤→・]\\ufe0f?\\s*';
 const TYPED_BULLET = '[-*+>–—]\\s+(?:\\[[ xX]\\]\\s+)?';
-const NUMBERING = '\\(?\\p{Nd}{1,5}(?:[.)、．）]{1,2}|\\s-)|#\\d{1,5}[.:]?|[a-z]\\)';
+const NUMBERING = `\\(?\\p{Nd}{1,5}(?:[.)、．）]{1,2}|\\s-(?=\\s${QUOTATION_MARK}))|#\\d{1,5}[.:]?|[a-z]\\)`;
 const LIST_MARKER = new RegExp(
   `^(?:${BULLET}|${TYPED_BULLET}|(?:${NUMBERING}|[-*])(?:\\s+|$|(?=${QUOTATION_MARK}))|\\d{1,5}\\t)`,
   'u',

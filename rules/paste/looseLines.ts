@@ -6,11 +6,8 @@ import { DASH, QUOTATION_MARK, unquote } from './marks';
 import { LONGEST_NAME, looksLikeName } from './names';
 import { readSignature } from './signature';
 
-// Sam: text, or Sam - "text"
-const NAME_FIRST = new RegExp(
-  `^(.{1,${LONGEST_NAME}}?)(?::\\s|：|\\s${DASH}\\s(?=${QUOTATION_MARK}))(.+)`,
-  'u',
-);
+// Sam: text, or Sam - text
+const NAME_FIRST = new RegExp(`^(.{1,${LONGEST_NAME}}?)(?::\\s|：|\\s${DASH}\\s)(.+)`, 'u');
 // text - Sam, or "text" (Sam)
 const BEFORE_NAME = new RegExp(`\\s${DASH}|(?<=${QUOTATION_MARK}),?\\s`, 'gu');
 const BRACKETS_AT_END = /\(([^()]+)\)$/;
@@ -37,15 +34,20 @@ function readNameLast(line: string, context: PasteContext): Entry | null {
   return null;
 }
 
+const countRead = (read: (Entry | null)[]): number => read.filter(Boolean).length;
+// Where both sides of a dash could be names, the names are on the side that repeats.
+const countNames = (read: (Entry | null)[]): number =>
+  new Set(read.map((entry) => entry?.speakerName)).size;
+
 /**
  * Reads `Sam: text` and `text - Sam`, which ordinary text resembles. They count only where most of
  * the list is written that way, or where another row has the same speaker.
  */
 export function readLooseLines(entries: Entry[], context: PasteContext): Entry[] {
-  const [usual = [], unusual = []] = [readNameFirst, readNameLast]
+  const [usual = [], unusual = []] = [readNameLast, readNameFirst]
     .map((read) => entries.map((entry) => (entry.recognized ? null : read(entry.text, context))))
-    .sort((a, b) => b.filter(Boolean).length - a.filter(Boolean).length);
-  const isListStyle = usual.filter(Boolean).length * 2 > Math.max(entries.length, 2);
+    .sort((a, b) => countRead(b) - countRead(a) || countNames(a) - countNames(b));
+  const isListStyle = countRead(usual) * 2 > Math.max(entries.length, 2);
   const named = entries.map((entry, at) => (isListStyle && usual[at]) || entry);
 
   const speakers = new Set(named.map(({ speakerName }) => fold(speakerName)));

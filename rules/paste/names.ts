@@ -5,7 +5,7 @@ import { isBalanced, unquote } from './marks';
 /** In UTF-16 units, of which one character can take several. */
 export const LONGEST_NAME = LIMITS.speakerCharacters * 4;
 
-const HAS_SUBSTANCE = /[\p{L}\p{N}\p{So}]/u;
+const HAS_SUBSTANCE = /[\p{L}\p{So}]|^\+\d/u;
 const SENTENCE_MARK = /[\n\t]|[?!:]$|\s\p{Pd}\s|:\/\//u;
 const PARTICLE = /^(?:&|and|al|bin|d[aeiou]s?|de[lnr]|l[ae]|of|the|v[ao]n)$/;
 

@@ -2,7 +2,7 @@ import { LIMITS } from '@/constants/limits';
 import type { PastedList } from '@/types/paste';
 
 import { Refusal } from '../failure';
-import { counted, LINE_BREAK, tidyText, utf8Length } from '../text';
+import { counted, tidyText, utf8Length } from '../text';
 import type { PasteContext } from './context';
 import { settleDates } from './dates/settleDates';
 import { type Entry, mostly } from './entry';
@@ -25,13 +25,13 @@ export function sizeProblem(text: string): string | null {
   if (text.length > pastedBytes || utf8Length(text) > pastedBytes) {
     return over(`${pastedBytes / 1e6} MB`);
   }
-  const lines = text.split(LINE_BREAK, pastedLines + 1);
+  const lines = tidyText(text).split('\n', pastedLines + 1);
   return lines.length > pastedLines ? over(counted(pastedLines, 'line')) : null;
 }
 
 /** Too long for one quote, which can be told without reading it. */
 export const isLongList = (text: string): boolean =>
-  text.length > LONGEST_CITATION && text.search(LINE_BREAK) >= 0;
+  text.length > LONGEST_CITATION && tidyText(text).includes('\n');
 
 /** A list of citations also reads as one, whose text runs from the first mark to the last. */
 function isListOfCitations(text: string, context: PasteContext): boolean {

@@ -70,6 +70,17 @@ test('an empty clipboard and one past the limit get a message and change nothing
   await expectForm(app, '', '', 'Today');
 });
 
+test('a shared message fills the form', async ({ app, page }) => {
+  await app.open({ host: 'android' });
+  await page.getByRole('button', { name: 'Open chat' }).click();
+  await page.getByRole('textbox', { name: 'Message' }).fill(MESSAGE);
+  await page.getByRole('button', { name: 'Send message' }).click();
+  await page.getByRole('button', { name: MESSAGE }).click();
+  await expectForm(app, 'We ride at dawn', 'Sam', 'Mar 25, 2024');
+  await app.tap('Keep as pasted');
+  await expectForm(app, MESSAGE, '', 'Today');
+});
+
 test.describe('on a British phone', () => {
   test.use({ locale: 'en-GB' });
 

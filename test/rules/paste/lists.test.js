@@ -128,6 +128,32 @@ test.each([
     ],
   ],
   [
+    'a message among typed quotes',
+    '[25/03/2024, 21:41] Sam: One\n"Two" - Ana\n"Three" - Sam',
+    [
+      ['One', 'Sam', '2024-03-25'],
+      ['Two', 'Ana', null],
+      ['Three', 'Sam', null],
+    ],
+  ],
+  [
+    'names before a dash',
+    'Sam - Yes\nAna - No\nSam - Maybe',
+    [
+      ['Yes', 'Sam', null],
+      ['No', 'Ana', null],
+      ['Maybe', 'Sam', null],
+    ],
+  ],
+  [
+    'a sum that is not numbering',
+    '2 - 1 is 3 - Sam\nNo - Ana',
+    [
+      ['2 - 1 is 3', 'Sam', null],
+      ['No', 'Ana', null],
+    ],
+  ],
+  [
     'Telegram messages',
     'Sam, [25/03/2024 21:41]\nOne\ntwo\n\nAna, [26/03/2024 08:00]\n"Three" - Oscar',
     [

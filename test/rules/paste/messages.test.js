@@ -20,6 +20,7 @@ describe('a time-stamped message', () => {
     ['Sam - work: Hot take: soup - a drink', 'Hot take: soup - a drink', 'Sam - work'],
     ['Sam: one\r\n\r\n- two\r\n3. three', 'one\n\n- two\n3. three', 'Sam'],
     ['Sam: "Be yourself" - Oscar', '"Be yourself" - Oscar', 'Sam'],
+    ['Sam: as they say\n"Be yourself" - Oscar', 'as they say\n"Be yourself" - Oscar', 'Sam'],
     ['Sam: typo <This message was edited>', 'typo', 'Sam'],
     ['Sam: Tippfehler \u200e<Diese Nachricht wurde bearbeitet.>', 'Tippfehler', 'Sam'],
     ['سارا: نمی\u200cخواهم 👨‍👩‍👧', 'نمی\u200cخواهم 👨‍👩‍👧', 'سارا'],
@@ -97,6 +98,13 @@ describe('a typed quote', () => {
     expect(messageOf(`"${RIDE}" - ${signature}`)).toEqual([RIDE, speaker, day]);
   });
 
+  test.each(['3/25/24', '3/25/24:', '[25.03.2024]', 'March 25, 2024 -'])(
+    'after the date %s',
+    (lead) => {
+      expect(messageOf(`${lead} "${RIDE}" - Sam`)).toEqual([RIDE, 'Sam', '2024-03-25']);
+    },
+  );
+
   test.each(['He said "no" - twice', 'A 12" pizza', 'One\n\ntwo', '"Yes" or "no"'])(
     'of %j',
     (text) => {
@@ -114,6 +122,7 @@ test.each([
   '"Dune" - what a great movie that was',
   '"Fine" - really?',
   '"cool"-ish',
+  '"Dune" - 10/10',
   'I loved “Dune”',
   'Loved “Dune” and “Arrival”',
   'Liked the soup',
