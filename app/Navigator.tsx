@@ -21,6 +21,8 @@ const { Navigator: NativeStack, Screen } = createNativeStackNavigator<Routes>();
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load Skia at launch.
 const cardScreens = (): typeof import('./cardScreens') => require('./cardScreens');
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- fflate builds its tables as it loads.
+const backupScreens = (): typeof import('./backupScreens') => require('./backupScreens');
 
 export function Navigator({ stack: { overHall, open, setTopScreen } }: { stack: Stack }) {
   const { colors, isDark } = useTheme();
@@ -48,6 +50,8 @@ export function Navigator({ stack: { overHall, open, setTopScreen } }: { stack: 
         <Screen name="CardPreview" getComponent={() => cardScreens().CardPreviewScreen} />
         <Screen name="Halls" component={HallsScreen} />
         <Screen name="Settings" component={SettingsScreen} />
+        <Screen name="Backup" getComponent={() => backupScreens().BackupScreen} />
+        <Screen name="Restore" getComponent={() => backupScreens().RestoreScreen} />
         <Screen name="Privacy" component={PrivacyScreen} />
         <Screen name="Licenses" component={LicensesScreen} />
       </NativeStack>

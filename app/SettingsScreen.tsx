@@ -65,6 +65,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <Section label="Your data">
           <RowGroup>
             <LinkRow
+              label="Back up to a file"
+              icon="archive-outline"
+              onPress={() => navigation.navigate('Backup')}
+            />
+            <LinkRow
+              label="Restore from a file"
+              icon="refresh-outline"
+              onPress={() => navigation.navigate('Restore')}
+            />
+            <LinkRow
               label="Privacy"
               icon="lock-closed-outline"
               onPress={() => navigation.navigate('Privacy')}

@@ -1,4 +1,4 @@
-const MEGABYTE = 1_000_000;
+export const MEGABYTE = 1_000_000;
 
 export const LIMITS = {
   quoteCharacters: 500,
@@ -15,4 +15,8 @@ export const LIMITS = {
   pastedLines: 50_000,
   pickedPhotoBytes: 40 * MEGABYTE,
   backupBytes: 500 * MEGABYTE,
+  /** One photo or mask in a backup. A 2048 px PNG of pure noise is 17 MB. */
+  backupFileBytes: 20 * MEGABYTE,
+  /** The manifest, or one batch of quotes at their longest. */
+  backupRecordBytes: 7 * MEGABYTE,
 } as const;

@@ -3,6 +3,7 @@ import { asyncStorageRepository } from '@/device/data.repository';
 import type { Services } from '@/services';
 import type { Repository } from '@/services/data.repository';
 
+import { browserBackups } from './browser.backups';
 import { createBrowserFiles, download } from './browser.files';
 import { chatHost } from './chat.host';
 import { notoFallbacks } from './fallback.fonts';
@@ -53,6 +54,7 @@ export const browserServices: Services = {
     },
   },
   fallbackFonts: notoFallbacks,
+  backupFiles: browserBackups,
 };
 
 export const hostlessServices: Services = { ...browserServices, host: absentHost };

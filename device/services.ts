@@ -1,8 +1,9 @@
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 
 import { messagesModule } from '@/modules/messages-host';
 import type { Services } from '@/services';
 
+import { createBackupFiles } from './backup.files';
 import { contactsSource } from './contacts.source';
 import { asyncStorageRepository } from './data.repository';
 import { createFileStore } from './file.store';
@@ -16,4 +17,5 @@ export const deviceServices: Omit<Services, 'host'> = {
   contacts: contactsSource,
   photoLibrary,
   fallbackFonts: () => [],
+  backupFiles: createBackupFiles(new Directory(Paths.cache, 'backup')),
 };

@@ -1,3 +1,4 @@
+import type { BackupFiles } from './backup.files';
 import type { ContactsSource } from './contacts.source';
 import type { Repository } from './data.repository';
 import type { FallbackFonts } from './fallback.fonts';
@@ -16,4 +17,5 @@ export interface Services {
   contacts: ContactsSource;
   photoLibrary: PhotoLibrary;
   fallbackFonts: FallbackFonts;
+  backupFiles: BackupFiles;
 }

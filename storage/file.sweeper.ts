@@ -8,6 +8,10 @@ import type { TemplateStorage } from './template.storage';
 
 const FOLDERS = ['photos', 'masks'];
 
+/** The path of every photo and mask. */
+export const storedFiles = async (documents: FileStore): Promise<string[]> =>
+  (await Promise.all(FOLDERS.map((name) => documents.list(name)))).flat();
+
 /** The only place where a photo or a mask is ever removed. */
 export class FileSweeper {
   private holdsTaken = 0;
@@ -34,7 +38,7 @@ export class FileSweeper {
     const releasedAtStart = this.holdsReleased;
     const isUndisturbed = () => this.holdsTaken === releasedAtStart;
 
-    const paths = (await Promise.all(FOLDERS.map((name) => this.documents.list(name)))).flat();
+    const paths = await storedFiles(this.documents);
     if (paths.length === 0 || !isUndisturbed()) return;
 
     const [{ templates, damagedCount }, draft] = await Promise.all([

@@ -7,7 +7,7 @@ import { encodeRecord, openRecord } from './record.codec';
 import type { Enqueue } from './task.queue';
 
 // Android writes a value of over 2 MB without complaint, and then cannot read it.
-const READABLE_BYTES = 1_500_000;
+export const READABLE_BYTES = 1_500_000;
 
 /** One small value, such as the settings, that is never written over unless it was read first. */
 export class GuardedCell<Value> {

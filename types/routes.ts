@@ -12,6 +12,8 @@ export type Routes = {
   CardPreview: { quoteId: string; templateId: string };
   Halls: undefined;
   Settings: undefined;
+  Backup: undefined;
+  Restore: undefined;
   Privacy: undefined;
   Licenses: undefined;
 };

@@ -23,6 +23,8 @@ export const useStyles = themedStyles(({ colors }) => ({
   mark: { width: 36, height: 36 },
   words: { gap: space.xs, width: '100%', maxWidth: 420 },
   actions: {
+    width: '100%',
+    maxWidth: 420,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

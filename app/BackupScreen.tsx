@@ -1,0 +1,26 @@
+import { BackupOffer } from '@/components/Backup/BackupOffer';
+import { BackupReceipt } from '@/components/Backup/BackupReceipt';
+import { JobProgress } from '@/components/Backup/JobProgress';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { useBackup } from '@/hooks/useBackup';
+import { useGoBack } from '@/hooks/useGoBack';
+
+export function BackupScreen() {
+  const goBack = useGoBack();
+  const { save, isSaving, fraction, saved, failure } = useBackup();
+
+  function body() {
+    if (saved) return <BackupReceipt {...saved} onDone={goBack} />;
+    if (fraction === null)
+      return <BackupOffer onSave={save} isSaving={isSaving} failure={failure} />;
+    return <JobProgress title="Backing up" icon="archive-outline" fraction={fraction} />;
+  }
+
+  return (
+    <Screen>
+      <TopBar title="Back up" leave={fraction === null ? 'Back' : 'Cancel'} onLeave={goBack} />
+      {body()}
+    </Screen>
+  );
+}
