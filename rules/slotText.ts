@@ -5,7 +5,7 @@ import { formatDay } from './days';
 import { bindKoreanWords, isRightToLeft } from './scripts';
 
 const APOSTROPHE = /(\p{L})'/gu;
-const SINGLE_QUOTED = /(^|[\s(“])'(\S[^']*)'(?!\p{L})/gu;
+const SINGLE_QUOTED = /(^|[\s(“])'(\S.*?)'(?!\p{L})/gu;
 const DOUBLE_QUOTED = /(^|[\s(])"(\S[^"]*)"/g;
 const GREEK_STRESS = /([Α-Ω]\u0308?)\u0301/g;
 // No language piles up more than this, and a taller pile would leave no room for the words.
