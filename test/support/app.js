@@ -3,9 +3,9 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 
-import { MemoryRepository } from '../doubles/memory.repository';
 import { localServices } from './halls';
 import { storedPages } from './pages';
+import { MemoryRepository } from '../doubles/memory.repository';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
