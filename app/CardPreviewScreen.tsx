@@ -28,7 +28,11 @@ export function CardPreviewScreen({ route, navigation }: ScreenProps<'CardPrevie
     <Screen>
       <TopBar title={template?.name ?? 'Card'} onLeave={goBack} />
       {quote && template && (
-        <CardPreview card={{ layers: template.layers, quote }} onStaged={finish} />
+        <CardPreview
+          card={{ layers: template.layers, quote }}
+          onStaged={finish}
+          onEditTemplate={() => navigation.navigate('Studio', { quoteId, templateId })}
+        />
       )}
     </Screen>
   );

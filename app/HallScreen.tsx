@@ -41,6 +41,11 @@ export function HallScreen({ navigation }: ScreenProps<'Hall'>) {
   };
   const menu: MenuItem[] = [
     { label: 'Add many', icon: 'list-outline', onPress: () => navigation.navigate('AddMany') },
+    {
+      label: 'Templates',
+      icon: 'color-palette-outline',
+      onPress: () => navigation.navigate('Templates', {}),
+    },
     { label: 'Halls', icon: 'trophy-outline', onPress: () => navigation.navigate('Halls') },
     { label: 'Settings', icon: 'settings-outline', onPress: () => navigation.navigate('Settings') },
   ];

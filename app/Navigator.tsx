@@ -48,6 +48,13 @@ export function Navigator({ stack: { overHall, open, setTopScreen } }: { stack: 
         <Screen name="QuoteDetail" component={QuoteDetailScreen} />
         <Screen name="TemplatePicker" getComponent={() => cardScreens().TemplatePickerScreen} />
         <Screen name="CardPreview" getComponent={() => cardScreens().CardPreviewScreen} />
+        <Screen name="Templates" getComponent={() => cardScreens().TemplatesScreen} />
+        <Screen
+          name="Studio"
+          getComponent={() => cardScreens().StudioScreen}
+          // A drag to the right belongs to a layer or a slider.
+          options={{ gestureEnabled: false }}
+        />
         <Screen name="Halls" component={HallsScreen} />
         <Screen name="Settings" component={SettingsScreen} />
         <Screen name="Backup" getComponent={() => backupScreens().BackupScreen} />

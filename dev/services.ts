@@ -1,5 +1,6 @@
 import { absentHost } from '@/device/absent.host';
 import { asyncStorageRepository } from '@/device/data.repository';
+import { createPhotoPicker } from '@/device/photo.picker';
 import type { Services } from '@/services';
 import type { Repository } from '@/services/data.repository';
 
@@ -53,6 +54,10 @@ export const browserServices: Services = {
       return 'saved';
     },
   },
+  photoPicker: createPhotoPicker({
+    read: async (uri) => (await fetch(uri)).bytes(),
+    remove: (uri) => URL.revokeObjectURL(uri),
+  }),
   fallbackFonts: notoFallbacks,
   backupFiles: browserBackups,
 };

@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { messagesModule } from '@/modules/messages-host';
 import type { Services } from '@/services';
@@ -8,6 +8,7 @@ import { contactsSource } from './contacts.source';
 import { asyncStorageRepository } from './data.repository';
 import { createFileStore } from './file.store';
 import { photoLibrary } from './photo.library';
+import { createPhotoPicker } from './photo.picker';
 
 export const deviceServices: Omit<Services, 'host'> = {
   repository: asyncStorageRepository,
@@ -16,6 +17,10 @@ export const deviceServices: Omit<Services, 'host'> = {
   cache: createFileStore(Paths.cache),
   contacts: contactsSource,
   photoLibrary,
+  photoPicker: createPhotoPicker({
+    read: (uri) => new File(uri).bytes(),
+    remove: (uri) => new File(uri).delete(),
+  }),
   fallbackFonts: () => [],
   backupFiles: createBackupFiles(new Directory(Paths.cache, 'backup')),
 };

@@ -46,3 +46,7 @@ export function nameProblem(name: string): string | null {
   const tidy = tidyName(name);
   return tidy ? lengthProblem('The name', tidy, LIMITS.nameCharacters) : 'Add a name';
 }
+
+/** For a template's own words, which may be blank. */
+export const staticTextProblem = (text: string): string | null =>
+  lengthProblem('The text', text, LIMITS.quoteCharacters);

@@ -5,6 +5,7 @@ import type { FallbackFonts } from './fallback.fonts';
 import type { FileStore } from './file.store';
 import type { HostBridge } from './host.bridge';
 import type { PhotoLibrary } from './photo.library';
+import type { PhotoPicker } from './photo.picker';
 
 /** Everything an entry point hands to `<App>`. */
 export interface Services {
@@ -16,6 +17,7 @@ export interface Services {
   cache: FileStore;
   contacts: ContactsSource;
   photoLibrary: PhotoLibrary;
+  photoPicker: PhotoPicker;
   fallbackFonts: FallbackFonts;
   backupFiles: BackupFiles;
 }

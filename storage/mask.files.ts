@@ -13,9 +13,14 @@ export async function readMask(documents: FileStore, path: string): Promise<Stro
   return mask.status === 'whole' ? mask.value.strokes : null;
 }
 
+export const newMaskPath = (): string => `masks/${randomUUID()}.json`;
+
 /** Always a new file, since duplicates share the old one. Gives its `eraseMaskPath`. */
-export async function writeMask(documents: FileStore, strokes: readonly Stroke[]): Promise<string> {
-  const path = `masks/${randomUUID()}.json`;
+export async function writeMask(
+  documents: FileStore,
+  strokes: readonly Stroke[],
+  path = newMaskPath(),
+): Promise<string> {
   await documents.write(path, new TextEncoder().encode(encodeRecord({ strokes })));
   return path;
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/rules/failure';
-import { counted } from '@/rules/text';
+import { TEMPLATES_FULL } from '@/rules/templates';
 import type { Repository } from '@/services/data.repository';
 import { templateSchema, type Template } from '@/types/template';
 
@@ -40,9 +40,7 @@ export class TemplateStorage {
       const key = KEYS.template(template.id);
       const keys = await this.keys();
       if (keys.length >= LIMITS.templates && !keys.includes(key)) {
-        throw new Refusal(
-          `Quipsake keeps up to ${counted(LIMITS.templates, 'template')}. Delete one to make room.`,
-        );
+        throw new Refusal(TEMPLATES_FULL);
       }
       // Parsed first, so that nothing is written that would read back as damaged.
       await this.repository.write(key, encodeRecord(templateSchema.parse(template)));

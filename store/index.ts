@@ -12,6 +12,7 @@ import { createPersistence } from './persistence';
 import { reviewSlice } from './review.slice';
 import { settingsSlice } from './settings.slice';
 import type { ThunkContext } from './store.types';
+import { studioDraftSlice } from './studioDraft.slice';
 import { templatesSlice } from './templates.slice';
 
 // Documented by redux-persist, but missing from its types.
@@ -34,6 +35,7 @@ export function createHallStore(hallId: string, services: Services, storage: Sto
       faults: faultsSlice.reducer,
       settings: persistence.persist(settingsSlice, storage.settingsCell()),
       drafts: persistence.persist(draftsSlice, storage.draftsCell(hallId)),
+      studioDraft: persistence.persist(studioDraftSlice, storage.studioDraftCell()),
     }),
     // Both checks walk every quote on every action.
     middleware: (defaults) =>

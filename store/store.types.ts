@@ -10,6 +10,7 @@ import type { HallState } from './hall.slice';
 import type { Persistence } from './persistence';
 import type { ReviewState } from './review.slice';
 import type { SettingsState } from './settings.slice';
+import type { StudioDraftState } from './studioDraft.slice';
 import type { TemplatesState } from './templates.slice';
 
 export interface RootState {
@@ -18,6 +19,7 @@ export interface RootState {
   review: ReviewState;
   settings: SettingsState;
   drafts: DraftsState;
+  studioDraft: StudioDraftState;
   faults: FaultsState;
 }
 

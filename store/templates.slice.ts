@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { StoredTemplates } from '@/storage/template.storage';
+import type { Template } from '@/types/template';
 
 /** The user's templates, read when a screen first needs them. */
 export interface TemplatesState extends StoredTemplates {
@@ -25,7 +26,15 @@ export const templatesSlice = createSlice({
     templatesUnreadable(state, { payload }: PayloadAction<string>) {
       return { ...state, status: 'failed', failure: payload };
     },
+    templateSaved({ templates }, { payload }: PayloadAction<Template>) {
+      const index = templates.findIndex(({ id }) => id === payload.id);
+      templates[index < 0 ? templates.length : index] = payload;
+    },
+    templateRemoved(state, { payload }: PayloadAction<string>) {
+      state.templates = state.templates.filter(({ id }) => id !== payload);
+    },
   },
 });
 
-export const { templatesRead, templatesUnreadable } = templatesSlice.actions;
+export const { templatesRead, templatesUnreadable, templateSaved, templateRemoved } =
+  templatesSlice.actions;

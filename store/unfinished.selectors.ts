@@ -15,12 +15,17 @@ export const selectUnfinishedWork = createSelector(
   [
     (state: RootState) => state.drafts.value.at(-1)?.quoteId,
     (state: RootState) => state.drafts.value.at(-1)?.isEdit,
+    (state: RootState) => state.studioDraft.value?.sourceId,
     selectHasList,
   ],
-  (quoteId, isEdit, hasList): UnfinishedWork | null => {
+  (quoteId, isEdit, studioSourceId, hasList): UnfinishedWork | null => {
     // Ahead of a new quote, which "Save quote" also brings back.
     if (hasList && !isEdit) {
       return { description: 'your list', destination: { name: 'AddMany', params: undefined } };
+    }
+    if (studioSourceId !== undefined && !isEdit) {
+      const params = { templateId: studioSourceId ?? undefined };
+      return { description: 'your template', destination: { name: 'Studio', params } };
     }
     if (!quoteId) return null;
     return isEdit

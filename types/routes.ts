@@ -8,8 +8,11 @@ export type Routes = {
   AddMany: undefined;
   ReviewRow: { rowId: string };
   QuoteDetail: { quoteId: string };
-  TemplatePicker: { quoteId: string };
+  TemplatePicker: { quoteId: string; savedId?: string };
   CardPreview: { quoteId: string; templateId: string };
+  /** With no template it starts blank; with no quote it shows a placeholder. */
+  Studio: { templateId?: string; quoteId?: string };
+  Templates: { quoteId?: string; savedId?: string };
   Halls: undefined;
   Settings: undefined;
   Backup: undefined;

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import type { Stroke } from './mask';
 import { templateSchema } from './template';
 
 /** Unsaved work in the Studio. It holds no quote and no history. */
@@ -11,3 +12,25 @@ export const studioDraftSchema = z.object({
   layers: templateSchema.shape.layers,
 });
 export type StudioDraft = z.infer<typeof studioDraftSchema>;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export interface Brush {
+  /** `pan` moves the zoomed card, for someone with only one finger to spare. */
+  mode: Stroke['mode'] | 'pan';
+  /** Screen points. */
+  size: number;
+}

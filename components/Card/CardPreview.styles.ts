@@ -13,4 +13,6 @@ export const useStyles = themedStyles(() => ({
   centered: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   actions: { gap: space.md },
   sideActions: { flex: 1, justifyContent: 'center' },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flexGrow: 1 },
 }));

@@ -16,9 +16,10 @@ import { SIDE_BY_SIDE_ASPECT, useStyles } from './CardPreview.styles';
 interface CardPreviewProps {
   card: Card;
   onStaged(): void;
+  onEditTemplate(): void;
 }
 
-export function CardPreview({ card, onStaged }: CardPreviewProps) {
+export function CardPreview({ card, onStaged, onEditTemplate }: CardPreviewProps) {
   const styles = useStyles();
   const [body, onBodyLayout] = useMeasuredSize();
   const [stage, onStageLayout] = useMeasuredSize();
@@ -47,13 +48,23 @@ export function CardPreview({ card, onStaged }: CardPreviewProps) {
       <View style={[styles.actions, isWide && styles.sideActions]}>
         <CardNotice preview={preview} problem={problem} />
         <Button label="Send" icon="arrow-up-circle" isBusy={isSending} onPress={send} />
-        <Button
-          label="Save to Photos"
-          icon="download-outline"
-          tone="outlined"
-          isBusy={isSaving}
-          onPress={save}
-        />
+        <View style={styles.pair}>
+          <Button
+            label="Save to Photos"
+            icon="download-outline"
+            tone="outlined"
+            isBusy={isSaving}
+            onPress={save}
+            style={styles.half}
+          />
+          <Button
+            label="Edit template"
+            icon="brush-outline"
+            tone="outlined"
+            onPress={onEditTemplate}
+            style={styles.half}
+          />
+        </View>
       </View>
     </ScreenBody>
   );

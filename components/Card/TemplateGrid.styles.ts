@@ -14,4 +14,6 @@ export const useStyles = themedStyles(() => ({
   grid: { ...column, flex: 1 },
   content: { padding: PADDING, paddingBottom: space.xl },
   tile: { gap: space.sm, padding: PADDING },
+  caption: { flexDirection: 'row', gap: space.xs },
+  words: { flex: 1 },
 }));

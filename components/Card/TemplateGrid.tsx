@@ -1,6 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TIGHT_SCALE } from '@/design';
@@ -14,18 +16,37 @@ import { gridFor, useStyles } from './TemplateGrid.styles';
 interface TemplateGridProps {
   templates: readonly Template[];
   quote: QuoteContent;
+  /** Brought into view each time it is saved. */
+  shownId: string | undefined;
+  /** Each tile says that it opens a menu, and whether it is built in. */
+  isManaging?: boolean;
   onChoose(template: Template): void;
 }
 
-export function TemplateGrid({ templates, quote, onChoose }: TemplateGridProps) {
+export function TemplateGrid({
+  templates,
+  quote,
+  shownId,
+  isManaging,
+  onChoose,
+}: TemplateGridProps) {
   const styles = useStyles();
   const [size, onLayout] = useMeasuredSize();
   const grid = size && gridFor(size.width);
+  const list = useRef<FlashListRef<Template>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const shown = templates.find(({ id }) => id === shownId);
+
+  useEffect(() => {
+    if (shown && isLoaded) list.current?.scrollToItem({ item: shown, viewPosition: 0.5 });
+  }, [shown, isLoaded]);
 
   return (
     <View onLayout={onLayout} style={styles.grid}>
       {grid && (
         <FlashList
+          ref={list}
+          onLoad={() => setIsLoaded(true)}
           data={templates}
           numColumns={grid.columns}
           keyExtractor={({ id }) => id}
@@ -38,9 +59,19 @@ export function TemplateGrid({ templates, quote, onChoose }: TemplateGridProps) 
                 quote={quote}
                 width={grid.cardWidth}
               />
-              <Text variant="strong" maxScale={TIGHT_SCALE} numberOfLines={2}>
-                {item.name}
-              </Text>
+              <View style={styles.caption}>
+                <View style={styles.words}>
+                  <Text variant="strong" maxScale={TIGHT_SCALE} numberOfLines={2}>
+                    {item.name}
+                  </Text>
+                  {isManaging && item.builtIn && (
+                    <Text variant="caption" color="secondary">
+                      Built in
+                    </Text>
+                  )}
+                </View>
+                {isManaging && <Icon name="ellipsis-horizontal" color="secondary" />}
+              </View>
             </Touchable>
           )}
         />

@@ -10,19 +10,33 @@ interface ChipProps {
   onPress(): void;
   count?: number;
   isOn?: boolean;
+  /** The accessible name, where the label alone says too little. */
+  name?: string;
+  leading?: ReactNode;
+  fontFamily?: string;
 }
 
-export function Chip({ label, onPress, count, isOn }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  count,
+  isOn,
+  name = label,
+  leading,
+  fontFamily,
+}: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={count === undefined ? label : `${label} · ${count}`}
+      aria-label={count === undefined ? name : `${name} · ${count}`}
       isOn={isOn}
       onPress={() => onPress()}
       style={styles.target}
     >
       <View style={[styles.face, isOn && styles.on]}>
+        {leading}
         <Text
+          fontFamily={fontFamily}
           variant="label"
           color={isOn ? 'accentText' : 'text'}
           numberOfLines={1}

@@ -6,7 +6,7 @@ type Box = [x: number, y: number, w: number, h: number];
 
 export const WHOLE_CARD: Box = [0, 0, CARD.width, CARD.height];
 
-const placed = (id: string, [x, y, w, h]: Box) => ({
+export const placed = (id: string, [x, y, w, h]: Box) => ({
   id,
   z: 0,
   x,

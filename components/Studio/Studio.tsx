@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { StorageFault } from '@/components/ui/StorageFault';
+import { TopBar } from '@/components/ui/TopBar';
+import { useEditor } from '@/hooks/studio/useEditor';
+import { useScene } from '@/hooks/studio/useScene';
+import { useStudioDraft } from '@/hooks/studio/useStudioDraft';
+import { useStudioLayout } from '@/hooks/studio/useStudioLayout';
+import { useStudioSaving } from '@/hooks/studio/useStudioSaving';
+import { useStudioTools } from '@/hooks/studio/useStudioTools';
+import type { Visit } from '@/hooks/studio/useStudioVisit';
+import type { QuoteContent } from '@/types/quote';
+
+import { Dock } from './Dock';
+import { useStyles } from './Studio.styles';
+import { Workbench } from './Workbench';
+
+interface StudioProps {
+  visit: Visit;
+  quote: QuoteContent;
+  onLeave(): void;
+  onSaved(templateId: string): void;
+}
+
+export function Studio({ visit, quote, onLeave, onSaved }: StudioProps) {
+  const styles = useStyles();
+  const [layout, onLayout] = useStudioLayout();
+  const editor = useEditor(visit.resumed ?? visit.baseline);
+  const tools = useStudioTools(editor);
+  const { items, flaws } = useScene(editor.layers, quote, visit.masks);
+  const dropDraft = useStudioDraft(visit, editor);
+  const { save, failure } = useStudioSaving(visit, editor.layers, (templateId) => {
+    dropDraft();
+    onSaved(templateId);
+  });
+
+  return (
+    <View onLayout={onLayout} style={styles.fill}>
+      {!layout.isCramped && (
+        <>
+          <TopBar title="Studio" leave="Cancel" onLeave={onLeave}>
+            <IconButton
+              label="Undo"
+              icon="arrow-undo-outline"
+              disabled={!editor.canUndo}
+              onPress={editor.undo}
+            />
+            <IconButton
+              label="Redo"
+              icon="arrow-redo-outline"
+              disabled={!editor.canRedo}
+              onPress={editor.redo}
+            />
+            <Button
+              label="Save"
+              icon={layout.isNarrow ? undefined : 'checkmark'}
+              shape="pill"
+              onPress={save}
+              style={styles.save}
+            />
+          </TopBar>
+          {failure ? (
+            <Notice tone="failure" message={failure} />
+          ) : (
+            <StorageFault sliceName="studioDraft" subject="your unsaved template" />
+          )}
+        </>
+      )}
+      <View style={[styles.fill, layout.isWide && styles.sideBySide]}>
+        <Workbench editor={editor} items={items} masks={visit.masks} tools={tools} />
+        <Dock editor={editor} tools={tools} flaws={flaws} layout={layout} />
+      </View>
+    </View>
+  );
+}

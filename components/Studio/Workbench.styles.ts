@@ -1,0 +1,15 @@
+import { corner, elevation, space, themedStyles } from '@/design';
+
+export const useStyles = themedStyles(({ colors }) => ({
+  bench: { flex: 1, overflow: 'hidden', backgroundColor: colors.workbench },
+  room: { flex: 1 },
+  canvas: { position: 'absolute', pointerEvents: 'none' },
+  zoom: {
+    ...elevation.resting,
+    position: 'absolute',
+    right: space.xs,
+    bottom: space.sm,
+    borderRadius: corner.full,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,29 @@
+import { corner, elevation, size, space, themedStyles } from '@/design';
+
+export const THUMB = size.dot.md;
+
+export const useStyles = themedStyles(({ colors }) => ({
+  slider: { flexGrow: 1, height: size.target, justifyContent: 'center' },
+  track: {
+    height: space.xs,
+    marginHorizontal: space.xs,
+    borderRadius: corner.full,
+    backgroundColor: colors.well,
+  },
+  passed: { height: space.xs, borderRadius: corner.full, backgroundColor: colors.accent },
+  ramp: { height: space.lg, borderRadius: corner.full, backgroundColor: colors.well },
+  thumb: {
+    ...elevation.resting,
+    position: 'absolute',
+    width: THUMB,
+    height: THUMB,
+    borderWidth: 3,
+    borderColor: colors.handle,
+    borderRadius: corner.full,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.outline,
+    backgroundColor: colors.accent,
+  },
+  chosen: { zIndex: 1, outlineWidth: 3, outlineColor: colors.accent },
+}));

@@ -1,0 +1,69 @@
+import { Image, type ImageRef } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+
+import { PHOTO_EDGE } from '@/constants/card';
+import { LIMITS } from '@/constants/limits';
+import { Refusal } from '@/rules/failure';
+import type { PhotoPicker, PickedPhoto } from '@/services/photo.picker';
+
+const JPEG_QUALITY = 0.9;
+const MAY_BE_TRANSPARENT = /png|webp|gif|avif|tiff|svg/;
+
+/** The files that the picker and the manipulator leave behind, by address. */
+export interface TemporaryFiles {
+  read(uri: string): Promise<Uint8Array>;
+  remove(uri: string): void;
+}
+
+export function createPhotoPicker(temporary: TemporaryFiles): PhotoPicker {
+  async function encode(image: ImageRef, longEdge: number, format: SaveFormat) {
+    const scale = Math.min(longEdge / Math.max(image.width, image.height), 1);
+    const scaled = (length: number) => Math.max(Math.round(length * scale), 1);
+    const context = ImageManipulator.manipulate(image);
+    const resized = await context
+      .resize({ width: scaled(image.width), height: scaled(image.height) })
+      .renderAsync()
+      .finally(() => context.release());
+    const { uri } = await resized
+      .saveAsync({ format, compress: JPEG_QUALITY })
+      .finally(() => resized.release());
+    return temporary.read(uri).finally(() => temporary.remove(uri));
+  }
+
+  async function prepare({ uri, fileSize, mimeType }: ImagePickerAsset): Promise<PickedPhoto> {
+    if ((fileSize ?? 0) > LIMITS.pickedPhotoBytes) {
+      throw new Refusal(`That photo is over the limit of ${LIMITS.pickedPhotoBytes / 1e6} MB`);
+    }
+    const isPng = MAY_BE_TRANSPARENT.test(mimeType ?? '');
+    const format = isPng ? SaveFormat.PNG : SaveFormat.JPEG;
+    // expo-image decodes straight to the smaller size; the manipulator would decode it all.
+    const bounds = { maxWidth: PHOTO_EDGE.full, maxHeight: PHOTO_EDGE.full };
+    const image = await Image.loadAsync(uri, bounds);
+    try {
+      return {
+        extension: isPng ? 'png' : 'jpg',
+        full: await encode(image, PHOTO_EDGE.full, format),
+        preview: await encode(image, PHOTO_EDGE.preview, format),
+      };
+    } finally {
+      image.release();
+    }
+  }
+
+  return {
+    async pick() {
+      // At full quality and with no editing, the picker copies the file without decoding it.
+      const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'], quality: 1 });
+      const asset = assets?.[0];
+      if (!asset) return null;
+      try {
+        return await prepare(asset);
+      } finally {
+        // Both copies of the original still say where it was taken.
+        temporary.remove(asset.uri);
+        await Image.clearDiskCache();
+      }
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import type { SkPicture } from '@shopify/react-native-skia';
+import { useEffect, useState } from 'react';
+import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { recordStage } from '@/canvas/stage.recorder';
+import { useTheme } from '@/design';
+import { viewportOf } from '@/rules/studio/viewport';
+
+import type { Stage } from './useStage';
+
+const viewApi = globalThis.SkiaViewApi;
+
+let lastViewId = 0;
+const nextViewId = () => (lastViewId += 1);
+
+function replacePicture(shown: SharedValue<SkPicture | null>, picture: SkPicture | null): void {
+  'worklet';
+  shown.get()?.dispose();
+  shown.set(picture);
+}
+
+/**
+ * Redraws the stage whenever it changes, into the `SkiaPictureView` that is given the `nativeID`
+ * returned. `<Canvas>` would wrap each frame in a picture of its own, which cannot be freed and
+ * keeps the photos in memory.
+ */
+export function useStageDrawing(stage: Stage): string {
+  const { colors } = useTheme();
+  const [viewId] = useState(nextViewId);
+  const shown = useSharedValue<SkPicture | null>(null);
+
+  useAnimatedReaction(
+    () => {
+      'worklet';
+      return {
+        items: stage.items.get(),
+        selectedId: stage.selectedId.get(),
+        view: viewportOf(stage.room.get(), stage.zoom.get()),
+        hold: stage.hold.get(),
+        brush: stage.brush.get(),
+        brushing: stage.brushing.get(),
+        isBrushShown: stage.isBrushShown.get(),
+      };
+    },
+    (moment) => {
+      'worklet';
+      const picture = recordStage(moment, colors);
+      viewApi.setJsiProperty(viewId, 'picture', picture);
+      replacePicture(shown, picture);
+    },
+  );
+
+  useEffect(() => () => scheduleOnUI(replacePicture, shown, null), [shown]);
+
+  return String(viewId);
+}
