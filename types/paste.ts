@@ -11,7 +11,7 @@ export interface OrderGuess {
 }
 
 /** Why a row needs a look before it is added. */
-export interface Doubt {
+interface Doubt {
   about: 'row' | 'date';
   cause: string;
 }
