@@ -1,4 +1,4 @@
-import { BlurStyle, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { BlurStyle, Skia, type SkCanvas, type SkMaskFilter } from '@shopify/react-native-skia';
 
 import { TEXT_SHADOW } from '@/constants/card';
 import { isRightToLeft } from '@/rules/scripts';
@@ -9,6 +9,9 @@ import type { FittedText } from './text.fitter';
 import { EM, shapeText } from './text.shaper';
 
 const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
+
+// A mask filter cannot be disposed on a phone, so it is made once.
+let shadowBlur: SkMaskFilter | undefined;
 
 /** In ems from the slot's left edge. */
 function columnStart({ block, size }: FittedText): number {
@@ -29,17 +32,17 @@ function firstBaseline({ block, size }: FittedText, laterLines: number): number 
 
 /** A paragraph's own shadow keeps its blur at every scale, so a thumbnail would not match the card. */
 function paintShadow(canvas: SkCanvas, { slot, lineHeight, paragraph }: TextBlock): void {
-  const blur = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, TEXT_SHADOW.blur * EM, true);
+  shadowBlur ??= Skia.MaskFilter.MakeBlur(BlurStyle.Normal, TEXT_SHADOW.blur * EM, true);
   const foreground = Skia.Paint();
   foreground.setColor(Skia.Color(TEXT_SHADOW.color));
-  foreground.setMaskFilter(blur);
+  foreground.setMaskFilter(shadowBlur);
   const background = Skia.Paint();
   background.setAlphaf(0);
 
   const shadow = shapeText(slot, lineHeight, [foreground, background]);
   shadow.layout(paragraph.getMaxWidth());
   shadow.paint(canvas, 0, TEXT_SHADOW.drop * EM);
-  for (const used of [shadow, background, foreground, blur]) used.dispose();
+  for (const used of [shadow, background, foreground]) used.dispose();
 }
 
 /** Fades the text as a whole, so that joined letters do not darken where they overlap. */
