@@ -6,7 +6,8 @@ import type { Layer } from '@/types/template';
 
 import { beginCard, composeLayer } from './layer.composer';
 import { loadLayer, unloadLayer, type CardSources } from './layer.loader';
-import { recordLayer, type Omission } from './layer.recorder';
+import type { Omission } from './layer.recorder';
+import { withRecording } from './layer.recordings';
 import { makeSurface } from './raster.surface';
 
 const JPEG_QUALITY = 95;
@@ -35,11 +36,11 @@ export async function drawCard({ layers, quote }: Card, sources: CardSources, wi
         sources,
         width < CARD.width ? 'preview' : 'full',
       );
-      const recorded = recordLayer(loaded);
+      withRecording(loaded, (recorded) => {
+        composeLayer(canvas, recorded, layer);
+        if (recorded.omission) omissions.push(recorded.omission);
+      });
       unloadLayer(loaded);
-      composeLayer(canvas, recorded, layer);
-      recorded.picture.dispose();
-      if (recorded.omission) omissions.push(recorded.omission);
     }
     return { image: surface.makeImageSnapshot(), omissions };
   } finally {

@@ -2,14 +2,14 @@ import { Skia } from '@shopify/react-native-skia';
 import { Buffer } from 'node:buffer';
 
 import { requestCardImage } from '@/canvas/card.images';
-import { exportCard } from '@/canvas/card.renderer';
+import { exportCard, previewCard } from '@/canvas/card.renderer';
 import { makeSurface } from '@/canvas/raster.surface';
 import { BUILT_IN_TEMPLATES } from '@/constants/templates';
 import { gradient, shape, solid, WHOLE_CARD } from '@/constants/templates/parts';
 import { writeMask } from '@/storage/mask.files';
 
 import { LONGEST_QUOTE, quoteSlot, saying } from '../support/cards';
-import { cardSources, decode, drawPixels, loadSkia } from '../support/skia';
+import { cardSources, decode, drawPixels, loadSkia, skiaBytesInUse } from '../support/skia';
 
 beforeAll(loadSkia);
 
@@ -157,6 +157,26 @@ describe('photos', () => {
   test('a photo that cannot be read fails the export', async () => {
     sources.documents.failsWhen = () => true;
     await expect(exportCard(card(photo), sources)).rejects.toThrow('set to fail');
+  });
+
+  test("drawing the same 150 cards again leaves Skia's heap as it was", async () => {
+    const stroke = { mode: 'restore', diameter: 0.1, points: [0, 0, 1, 1] };
+    const masked = { ...photo, eraseMaskPath: await writeMask(sources.documents, [stroke]) };
+    async function drawAll() {
+      for (let count = 1; count <= 150; count += 1) {
+        const veil = { ...ground, fill: gradient(count, '#00000000', '#000000') };
+        const layers = [masked, veil, quoteSlot({ shadow: true, opacity: 0.9 })];
+        await previewCard(
+          { layers, quote: saying(LONGEST_QUOTE.slice(0, 2 * count)) },
+          sources,
+          54,
+        );
+      }
+      return skiaBytesInUse();
+    }
+    await drawAll();
+    const warm = await drawAll();
+    expect((await drawAll()) - warm).toBeLessThan(50_000);
   });
 
   test('a card is drawn once for a width, and not at all when nobody waits for it', async () => {

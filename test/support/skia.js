@@ -45,3 +45,21 @@ export async function drawPixels(card, sources = cardSources(), width = CARD.wid
   const { image, omissions } = await drawCard(card, sources, width);
   return { ...pixelsOf(image), omissions };
 }
+
+/** Skia's heap only ever grows, so what is in use is found by filling all that is free below a mark. */
+export function skiaBytesInUse() {
+  const { _malloc, _free } = global.CanvasKit;
+  const mark = 200_000_000;
+  const taken = [];
+  let free = 0;
+  for (const size of [2 ** 20, 2 ** 14, 2 ** 10, 96]) {
+    let address = _malloc(size);
+    for (; address + size <= mark; address = _malloc(size)) {
+      taken.push(address);
+      free += size;
+    }
+    _free(address);
+  }
+  taken.forEach((address) => _free(address));
+  return mark - free;
+}
