@@ -1,6 +1,7 @@
 import { BackupOffer } from '@/components/Backup/BackupOffer';
-import { BackupReceipt } from '@/components/Backup/BackupReceipt';
 import { JobProgress } from '@/components/Backup/JobProgress';
+import { Receipt } from '@/components/Backup/Receipt';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useBackup } from '@/hooks/useBackup';
@@ -11,7 +12,13 @@ export function BackupScreen() {
   const { save, isSaving, fraction, saved, failure } = useBackup();
 
   function body() {
-    if (saved) return <BackupReceipt {...saved} onDone={goBack} />;
+    if (saved) {
+      return (
+        <Receipt title="Backup saved" message={saved.name} leftOut={saved.leftOut}>
+          <Button label="Done" shape="pill" onPress={goBack} />
+        </Receipt>
+      );
+    }
     if (fraction === null)
       return <BackupOffer onSave={save} isSaving={isSaving} failure={failure} />;
     return <JobProgress title="Backing up" icon="archive-outline" fraction={fraction} />;

@@ -20,13 +20,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
   }
 
   const chooser = (
-    <Button
-      label="Choose a file"
-      icon="folder-open-outline"
-      shape="pill"
-      isBusy={isChoosing}
-      onPress={choose}
-    />
+    <Button label="Choose a file" shape="pill" isBusy={isChoosing} onPress={choose} />
   );
 
   function body() {

@@ -29,17 +29,19 @@ async function openCopy(picked: File, workspace: Directory): Promise<PickedFile>
   workspace.create({ intermediates: true });
   const copy = new File(workspace, 'picked.zip');
   await picked.copy(copy);
-  const handle = copy.open(FileMode.ReadOnly);
   return {
     size: copy.size,
+    // A handle for each read: on iOS, seeking in one that `close` had shut would crash.
     async read(offset, length) {
-      handle.offset = offset;
-      return handle.readBytes(length);
+      const handle = copy.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
     },
-    close() {
-      handle.close();
-      discard(workspace);
-    },
+    close: () => discard(workspace),
   };
 }
 

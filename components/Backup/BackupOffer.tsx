@@ -42,7 +42,7 @@ export function BackupOffer({ onSave, isSaving, failure }: BackupOfferProps) {
   return (
     <Statement
       title="Everything, in one file"
-      message="Keep it somewhere safe, or take it to a new phone."
+      message="Anyone with the file can read your quotes, so keep it somewhere safe."
       failure={failure}
       action={
         <Button label="Save backup" icon="folder-outline" isBusy={isSaving} onPress={onSave} />
@@ -50,8 +50,7 @@ export function BackupOffer({ onSave, isSaving, failure }: BackupOfferProps) {
     >
       <TallyList held={tally.value} />
       <Text variant="caption" color="secondary">
-        You choose the folder, and Quipsake sends it nowhere. It holds no contact IDs, but it has no
-        password: anyone with the file can read your quotes.
+        You choose the folder, and Quipsake sends the file nowhere. It holds no contact IDs.
       </Text>
     </Statement>
   );

@@ -17,15 +17,15 @@ export function RestoreOffer({ survey, failure, onRestore }: RestoreOfferProps) 
   return (
     <Statement
       title={`Backup of ${formatDay(survey.madeOn)}`}
-      message="The file is in good order. It holds:"
+      message="Restoring adds to what is on this phone, and deletes nothing."
       failure={failure}
       action={<Button label="Restore" icon="refresh" onPress={onRestore} />}
     >
-      <TallyList held={survey.held} survey={survey} />
       <LeftOutNotice leftOut={survey.leftOut} />
+      <TallyList held={survey.held} survey={survey} />
       <Text variant="caption" color="secondary">
-        Nothing is deleted. Newer edits, hall names and settings on this phone stay as they are.
-        Anything you have deleted since the backup comes back.
+        Your newer edits, hall names and settings stay as they are. Anything you have deleted since
+        the backup comes back.
       </Text>
     </Statement>
   );

@@ -1,13 +1,13 @@
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { usePlace } from '@/contexts/PlaceContext';
 import { changesNothing } from '@/rules/backup';
 import { formatDay } from '@/rules/days';
 import type { BackupSurvey } from '@/types/backup';
 
-import { LeftOutNotice } from './LeftOutNotice';
-import { Statement } from './Statement';
-import { TallyList } from './TallyList';
+import { Receipt } from './Receipt';
+
+const NEW_PHONE_ADVICE =
+  "If a chat's hall is still empty, as on a new phone, open Halls from that chat and bring its old quotes over.";
 
 interface RestoreReceiptProps {
   survey: BackupSurvey;
@@ -17,20 +17,14 @@ interface RestoreReceiptProps {
 export function RestoreReceipt({ survey, onSeeHalls }: RestoreReceiptProps) {
   const isInChat = usePlace().conversationId !== null;
   const wasHere = changesNothing(survey);
+  const outcome = `The backup of ${formatDay(survey.madeOn)} is ${wasHere ? 'already' : 'now'} on this phone.`;
   return (
-    <Statement
+    <Receipt
       title={wasHere ? 'Nothing to restore' : 'Restored'}
-      message={`The backup of ${formatDay(survey.madeOn)} is ${wasHere ? 'already' : 'now'} on this phone.`}
-      action={<Button label="See halls" icon="trophy-outline" onPress={onSeeHalls} />}
+      message={isInChat ? `${outcome} ${NEW_PHONE_ADVICE}` : outcome}
+      leftOut={survey.leftOut}
     >
-      <TallyList held={survey.held} survey={survey} />
-      <LeftOutNotice leftOut={survey.leftOut} />
-      {isInChat && (
-        <Text variant="caption" color="secondary">
-          On a new phone, each chat starts with a new hall. Open Halls from that chat, find its old
-          hall, and choose “Bring its quotes here”.
-        </Text>
-      )}
-    </Statement>
+      <Button label="See halls" shape="pill" onPress={onSeeHalls} />
+    </Receipt>
   );
 }

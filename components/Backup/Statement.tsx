@@ -20,6 +20,7 @@ interface StatementProps {
 /** A heading and its details, over one action that stays in reach. */
 export function Statement({ title, message, children, action, failure }: StatementProps) {
   const styles = useStyles();
+  // The title would otherwise speak over the failure.
   useAnnouncement(failure ?? title);
   return (
     <>

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { attachment, cardImage } from './cardImage';
 import { expect, test } from './quipsake';
 
 const FORMAT_1 = readFileSync('test/storage/backup/format-1.zip');
@@ -13,6 +14,20 @@ async function choose(app, buffer) {
   const chooser = app.page.waitForEvent('filechooser');
   await app.tap('Choose a file');
   await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
+}
+
+async function saveBackup(app) {
+  const downloading = app.page.waitForEvent('download');
+  await app.tap('Save backup');
+  const download = await downloading;
+  await expect(app.text(download.suggestedFilename())).toBeVisible();
+  return readFileSync(await download.path());
+}
+
+async function wipe(page) {
+  const devTools = await page.context().newCDPSession(page);
+  const { origin } = new URL(page.url());
+  await devTools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
 }
 
 /** Holds back every read of the chosen file from the `nth` on, until the result is called. */
@@ -53,14 +68,11 @@ test('backup, wipe and restore brings back quotes, reactions and settings', asyn
   await quotesStyle(app).click();
   await app.tap('Back up to a file');
   await expect(tally(app)).toHaveText([/1 hall/, /1 quote/, /Settings/]);
-  const downloading = page.waitForEvent('download');
-  await app.tap('Save backup');
-  const download = await downloading;
-  await expect(app.text(download.suggestedFilename())).toBeVisible();
+  const backup = await saveBackup(app);
 
-  await page.evaluate(() => localStorage.clear());
+  await wipe(page);
   await openRestore(app);
-  await choose(app, readFileSync(await download.path()));
+  await choose(app, backup);
   await expect(tally(app)).toHaveText([/1 hall1 new/, /1 quote1 new/, /SettingsNew/]);
   await app.tap('Restore');
   await expect(app.text('Restored')).toBeVisible();
@@ -68,6 +80,29 @@ test('backup, wipe and restore brings back quotes, reactions and settings', asyn
   await expect(quotesStyle(app)).toBeChecked();
   await app.tap('Back');
   await expect(app.row('We ride at dawn').getByRole('button', { name: '🔥' })).toContainText('1');
+});
+
+test('backup, wipe and restore gives the very same photo card', async ({ app, page }) => {
+  async function restoreAndSend(backup) {
+    await openRestore(app, { chat: 'old-phone-chat' });
+    await choose(app, backup);
+    await expect(tally(app).nth(3)).toHaveText(/1 photo1 new/);
+    await app.tap('Restore', 'See halls', 'Back');
+    await app.openQuote('We ride at dawn');
+    await app.tap('Make card', 'Sunset', 'Send');
+    return attachment(page).evaluate(async ({ src }) => {
+      const digest = await crypto.subtle.digest('SHA-256', await (await fetch(src)).arrayBuffer());
+      return [...new Uint8Array(digest)];
+    });
+  }
+
+  const before = await restoreAndSend(FORMAT_1);
+  await app.tap('Expand drawer', 'Menu', 'Settings', 'Back up to a file');
+  const backup = await saveBackup(app);
+  await wipe(page);
+  expect(await restoreAndSend(backup)).toEqual(before);
+  const photoPink = [194, 24, 91];
+  expect(await cardImage(attachment(page)).shareOf(photoPink, [0, 0, 60, 60])).toBe(1);
 });
 
 test("on a new phone, a restored hall's quotes can be brought into the chat", async ({ app }) => {
