@@ -194,6 +194,11 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Interface colors live in design/, card colors in constants/.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$|^Span$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'A browser shows text outside <Text>; a phone raises an error.',
+        },
       ],
     },
   },

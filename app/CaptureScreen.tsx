@@ -40,6 +40,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
   const { paste, changeText, note } = useCapturePaste({
     draft,
     shared: route.params.shared,
+    targetId: saving.target.id,
     change,
     openAddMany: () =>
       hasChanges ? navigation.navigate('AddMany') : navigation.replace('AddMany'),

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FailedState, LoadingState } from '@/components/ui/ListState';
 import { ToastOutlet } from '@/components/ui/Overlays';
 import { useHostState } from '@/contexts/HostContext';
-import { PlaceContext } from '@/contexts/PlaceContext';
+import { PlaceContext, type Arrival } from '@/contexts/PlaceContext';
 import { useStorage } from '@/contexts/ServicesContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useLoaded } from '@/hooks/useLoaded';
@@ -19,14 +19,14 @@ function ChosenHall({
   conversationId: string | null;
   initialId: string;
 }) {
-  const [choice, setChoice] = useState<{ hallId: string; highlightedId?: string }>({
+  const [choice, setChoice] = useState<{ hallId: string; arrival: Arrival }>({
     hallId: initialId,
+    arrival: {},
   });
-  const switchHall = (hallId: string, highlightedId?: string) =>
-    setChoice({ hallId, highlightedId });
+  const switchHall = (hallId: string, arrival: Arrival = {}) => setChoice({ hallId, arrival });
   return (
-    <PlaceContext value={{ hallId: choice.hallId, conversationId, switchHall }}>
-      <HallScope key={choice.hallId} {...choice}>
+    <PlaceContext value={{ ...choice, conversationId, switchHall }}>
+      <HallScope key={choice.hallId}>
         <Shell />
       </HallScope>
     </PlaceContext>

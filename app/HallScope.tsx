@@ -2,19 +2,16 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
 import { DialogProvider } from '@/contexts/DialogContext';
+import { usePlace } from '@/contexts/PlaceContext';
 import { useServices, useStorage } from '@/contexts/ServicesContext';
 import { SheetProvider } from '@/contexts/SheetContext';
 import { createHallStore } from '@/store';
 import { quoteHighlighted } from '@/store/hall.slice';
-
-interface HallScopeProps {
-  hallId: string;
-  highlightedId?: string;
-  children: ReactNode;
-}
+import { reviewList } from '@/store/review.thunks';
 
 /** Everything that lasts as long as one hall is open: its store, its dialog and its sheet. */
-export function HallScope({ hallId, highlightedId, children }: HallScopeProps) {
+export function HallScope({ children }: { children: ReactNode }) {
+  const { hallId, arrival } = usePlace();
   const services = useServices();
   const storage = useStorage();
   const [{ store, start, flush }] = useState(() => createHallStore(hallId, services, storage));
@@ -29,8 +26,9 @@ export function HallScope({ hallId, highlightedId, children }: HallScopeProps) {
   }, [services, start, flush]);
 
   useEffect(() => {
-    if (highlightedId) store.dispatch(quoteHighlighted(highlightedId));
-  }, [store, highlightedId]);
+    if (arrival.savedId) store.dispatch(quoteHighlighted(arrival.savedId));
+    if (arrival.list) void store.dispatch(reviewList(arrival.list));
+  }, [store, arrival]);
 
   return (
     <Provider store={store}>

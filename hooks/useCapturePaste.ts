@@ -13,13 +13,15 @@ interface CaptureForm {
   draft: Draft;
   /** What a share has already put in the draft. */
   shared: Fill | undefined;
+  /** The hall that Capture is saving to. */
+  targetId: string;
   change(change: Partial<Draft>): void;
   openAddMany(): void;
 }
 
 /** Fills Capture's form from what is pasted, and remembers enough to take it back. */
-export function useCapturePaste({ draft, shared, change, openAddMany }: CaptureForm) {
-  const read = usePasteReader(openAddMany);
+export function useCapturePaste({ draft, shared, targetId, change, openAddMany }: CaptureForm) {
+  const read = usePasteReader(openAddMany, targetId);
   const [fill, setFill] = useState(shared ?? null);
   const unfilled = withoutFill(draft, fill);
 

@@ -1,6 +1,7 @@
 import { Keyboard } from 'react-native';
 
 import { useDialog } from '@/contexts/DialogContext';
+import { usePlace } from '@/contexts/PlaceContext';
 import { useToast } from '@/contexts/ToastContext';
 import { phoneContext } from '@/rules/paste/context';
 import { isLongList, readPaste, sizeProblem } from '@/rules/paste/readPaste';
@@ -18,7 +19,8 @@ const REPLACE_LIST = {
 };
 
 /** Sends several messages to Add many, and one message, or null for other text, to `toCapture`. */
-export function usePasteReader(openAddMany: () => void) {
+export function usePasteReader(openAddMany: () => void, targetId?: string) {
+  const { hallId, switchHall } = usePlace();
   const dispatch = useAppDispatch();
   const dialog = useDialog();
   const toast = useToast();
@@ -30,6 +32,7 @@ export function usePasteReader(openAddMany: () => void) {
     // Add many reads a long list behind a spinner.
     const read = isLongList(pasted) ? null : readPaste(pasted, phoneContext());
     if (read && read.kind !== 'several') return toCapture(read.kind === 'message' ? read : null);
+    if (targetId && targetId !== hallId) return switchHall(targetId, { list: pasted });
     if (hasList && !(await dialog.ask(REPLACE_LIST))) return toCapture(null);
 
     Keyboard.dismiss();

@@ -36,7 +36,7 @@ export function useQuoteSaving(
     return dispatch(
       isEdit ? editQuote(quoteId, fields) : addQuote(quoteId, fields, target.id),
     ).then(
-      (quote) => (target.id === hallId ? onSaved() : switchHall(target.id, quote.id)),
+      (quote) => (target.id === hallId ? onSaved() : switchHall(target.id, { savedId: quote.id })),
       (error: unknown) =>
         setFailure(explain(error, "Couldn't save the quote. It's still here, so try again.")),
     );

@@ -5,7 +5,7 @@ import { useHost } from '@/contexts/HostContext';
 import { fillFrom } from '@/rules/paste/filling';
 import { selectDraft } from '@/store/drafts.slice';
 import { useAppSelector } from '@/store/store.hooks';
-import type { Destination } from '@/types/routes';
+import { ADD_MANY, type Destination } from '@/types/routes';
 
 import { usePasteReader } from './usePasteReader';
 
@@ -22,7 +22,7 @@ export function useSharedText(open: (destination: Destination) => void): void {
   const host = useHost();
   const dialog = useDialog();
   const hasDraft = useAppSelector((state) => selectDraft(state) !== undefined);
-  const read = usePasteReader(() => open({ name: 'AddMany', params: undefined }));
+  const read = usePasteReader(() => open(ADD_MANY));
 
   const receive = useEffectEvent((text: string) =>
     read(text, async (message) => {

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Destination } from '@/types/routes';
+import { ADD_MANY, type Destination } from '@/types/routes';
 
 import { selectHasList } from './review.slice';
 import type { RootState } from './store.types';
@@ -21,7 +21,7 @@ export const selectUnfinishedWork = createSelector(
   (quoteId, isEdit, studioSourceId, hasList): UnfinishedWork | null => {
     // Ahead of a new quote, which "Save quote" also brings back.
     if (hasList && !isEdit) {
-      return { description: 'your list', destination: { name: 'AddMany', params: undefined } };
+      return { description: 'your list', destination: ADD_MANY };
     }
     if (studioSourceId !== undefined && !isEdit) {
       const params = { templateId: studioSourceId ?? undefined };

@@ -26,3 +26,5 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 export type Destination = {
   [Name in keyof Routes]: { name: Name; params: Routes[Name] };
 }[keyof Routes];
+
+export const ADD_MANY: Destination = { name: 'AddMany', params: undefined };

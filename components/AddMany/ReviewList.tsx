@@ -33,7 +33,7 @@ export function ReviewList({ onEdit }: { onEdit(rowId: string): void }) {
           ListFooterComponent={JoinButton}
           maintainVisibleContentPosition={NO_ANCHORING}
         />
-      </HeldWhileCovered>{' '}
+      </HeldWhileCovered>
     </View>
   );
 }

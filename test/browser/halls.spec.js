@@ -103,3 +103,14 @@ test('shared text opens Capture, and asks before replacing a draft', async ({ ap
   await app.tap('Replace');
   await expect(app.field('Quote')).toHaveValue('it’s brunch, Sam');
 });
+
+test('several pasted messages go to the hall that Capture was saving to', async ({ app }) => {
+  await app.open({ host: 'missing' });
+  await app.copy('[25/03/2024, 21:41] Sam: One\n[25/03/2024, 21:42] Ana: Two');
+  await app.tap('Save quote', 'Saving to: Hall of Fame');
+  await nameNewHall(app, 'Book club');
+  await expect(app.button('Saving to: Book club')).toBeVisible();
+  await app.tap('Paste', 'Add 2');
+  await expect(app.drawer.getByRole('heading', { name: 'Book club' })).toBeVisible();
+  await expect(app.rows).toHaveCount(2);
+});
