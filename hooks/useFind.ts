@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { findQuotes, quotesBy, searchableText, searchTerms } from '@/rules/search';
 import { mostQuotedFirst } from '@/rules/speakers';
@@ -22,7 +22,7 @@ function useResettingState<Value>(initial: Value, resetKey: string | null) {
 /** The Hall's search, speaker filter and sort, and the quotes they leave, newest first. */
 export function useFind() {
   const quotes = useAppSelector(selectQuotes);
-  const speakers = mostQuotedFirst(useAppSelector(selectSpeakers));
+  const speakers = useAppSelector(selectSpeakers);
   const highlightedId = useAppSelector(({ hall }) => hall.highlightedId);
   const { defaultSort } = useAppSelector(selectSettings);
 
@@ -32,7 +32,8 @@ export function useFind() {
   const [sort, setSort] = useResettingState(defaultSort, defaultSort);
 
   const isOffered = quotes.length >= QUOTES_WORTH_SEARCHING;
-  const terms = searchTerms(isOffered ? query : '');
+  // Every row is given these, and the compiler would make them anew whenever a quote changes.
+  const terms = useMemo(() => searchTerms(isOffered ? query : ''), [isOffered, query]);
   const speakerKey = isOffered && speakers.some(({ key }) => key === chosenKey) ? chosenKey : null;
   const found = findQuotes(speakerKey === null ? quotes : quotesBy(quotes, speakerKey), terms);
 
@@ -43,7 +44,7 @@ export function useFind() {
     query,
     setQuery,
     terms,
-    speakers,
+    speakers: mostQuotedFirst(speakers),
     speakerKey,
     setSpeakerKey,
     sort,
