@@ -30,6 +30,8 @@ function configurationLike(app: XCBuildConfiguration, name: string) {
     PRODUCT_BUNDLE_IDENTIFIER: `${PRODUCT_BUNDLE_IDENTIFIER}.messages`,
     PRODUCT_NAME: name,
     SKIP_INSTALL: 'YES' as const,
+    // Hermes then leaves its debug tables out of the bytecode, as it does on Android.
+    SOURCEMAP_FILE: '$(SRCROOT)/drawer.jsbundle.map',
     SWIFT_VERSION: inherited.SWIFT_VERSION,
     TARGETED_DEVICE_FAMILY: inherited.TARGETED_DEVICE_FAMILY,
   };

@@ -72,6 +72,10 @@ describe('the Messages target', () => {
     expect(readText(source)).toContain(`forResource: "${BUNDLE_NAME}"`);
   });
 
+  test('writes a source map, which keeps debug tables out of its bytecode', () => {
+    expect(settingsOf(extension, 'Release').SOURCEMAP_FILE).toMatch(/^\$\(SRCROOT\)\/.+\.map$/);
+  });
+
   test("has the app's pods, which may use application APIs and are built from source", () => {
     const [, appPods, extensionPods] = readText(ios, 'Podfile').split(/^target '\w+' do$/m);
     expect(readText(ios, 'Podfile')).toContain(`target '${extension.props.name}' do`);
