@@ -1,6 +1,6 @@
 import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
 
-import { CARD } from '@/constants/card';
+import { CARD, CARD_JPEG_QUALITY } from '@/constants/card';
 import type { QuoteContent } from '@/types/quote';
 import type { Layer } from '@/types/template';
 
@@ -9,8 +9,6 @@ import { loadLayer, unloadLayer, type CardSources } from './layer.loader';
 import type { Omission } from './layer.recorder';
 import { withRecording } from './layer.recordings';
 import { makeSurface } from './raster.surface';
-
-const JPEG_QUALITY = 95;
 
 export interface Card {
   layers: readonly Layer[];
@@ -21,6 +19,10 @@ export interface CardImage {
   uri: string;
   omissions: Omission[];
 }
+
+/** The same for cards that look the same. */
+export const cardKey = ({ layers, quote }: Card): string =>
+  JSON.stringify([quote.text, quote.speakerName, quote.saidOn, layers]);
 
 /** Layer by layer, so that one photo at most is decoded at a time. The caller disposes the image. */
 export async function drawCard({ layers, quote }: Card, sources: CardSources, width: number) {
@@ -48,7 +50,7 @@ export async function drawCard({ layers, quote }: Card, sources: CardSources, wi
   }
 }
 
-function encodeAndDispose<Encoded>(image: SkImage, encode: () => Encoded | null): Encoded {
+export function encodeAndDispose<Encoded>(image: SkImage, encode: () => Encoded | null): Encoded {
   try {
     const encoded = encode();
     if (!encoded) throw new Error('The card could not be encoded');
@@ -65,12 +67,8 @@ export async function previewCard(
   width: number,
 ): Promise<CardImage> {
   const { image, omissions } = await drawCard(card, sources, width);
-  const jpeg = encodeAndDispose(image, () => image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY));
+  const jpeg = encodeAndDispose(image, () =>
+    image.encodeToBase64(ImageFormat.JPEG, CARD_JPEG_QUALITY),
+  );
   return { uri: `data:image/jpeg;base64,${jpeg}`, omissions };
-}
-
-/** The full-scale JPEG. */
-export async function exportCard(card: Card, sources: CardSources): Promise<Uint8Array> {
-  const { image } = await drawCard(card, sources, CARD.width);
-  return encodeAndDispose(image, () => image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY));
 }

@@ -6,6 +6,8 @@ export const PHOTO_EDGE = { full: 2048, preview: 1024 } as const;
 /** Behind anything erased or bare: a card is opaque. */
 export const CARD_PAPER = '#FFFFFF';
 
+export const CARD_JPEG_QUALITY = 95;
+
 /** `drop` and `blur` are in ems. */
 export const TEXT_SHADOW = { color: '#00000099', drop: 0.03, blur: 0.04 } as const;
 

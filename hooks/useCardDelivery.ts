@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
-import { exportCard, type Card } from '@/canvas/card.renderer';
+import { exportCard } from '@/canvas/card.exporter';
+import type { Card } from '@/canvas/card.renderer';
 import { usePlace } from '@/contexts/PlaceContext';
 import { useServices, useStorage } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { explain, Refusal } from '@/rules/failure';
 
+import { useDrawingAhead } from './useDrawingAhead';
 import { useSingleRun } from './useSingleRun';
 
 export const NOT_CREATED = "Couldn't create the card, try again";
@@ -28,12 +30,11 @@ export function useCardDelivery(card: Card, onStaged: () => void) {
   const { conversationId } = usePlace();
   const toast = useToast();
   const [problem, setProblem] = useState<DeliveryProblem | null>(null);
+  useDrawingAhead(card);
 
   async function deliver(handOver: (uri: string) => Promise<void>, otherwise: string) {
     const fail = (message: string) => setProblem({ kind: 'failed', message });
     setProblem(null);
-    // Drawing holds the thread, so the busy button must get to the screen first.
-    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
     await exportCard(card, services)
       .then((jpeg) => cardFiles.write(jpeg))
       .then(handOver, () => fail(NOT_CREATED))

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { PixelRatio } from 'react-native';
 
-import { cardKey, recentCardImage, requestCardImage } from '@/canvas/card.images';
-import type { Card, CardImage } from '@/canvas/card.renderer';
+import { recentCardImage, requestCardImage } from '@/canvas/card.images';
+import { cardKey, type Card, type CardImage } from '@/canvas/card.renderer';
 import { PREVIEW_LIMIT } from '@/constants/card';
 import { useServices } from '@/contexts/ServicesContext';
 
