@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 
 import './phone/phone.css';
+import { matchPhoneSurfaces } from './skia.surfaces';
 import { loadSystemFont } from './system.font';
 
 async function start() {
@@ -12,6 +13,7 @@ async function start() {
     LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKit).uri }),
     loadSystemFont(),
   ]);
+  matchPhoneSurfaces(CanvasKit);
   // Nothing that imports Skia may be evaluated before it has loaded.
   const { Phone } = await import('./phone/Phone');
   registerRootComponent(Phone);
