@@ -22,7 +22,13 @@ export function StudioScreen({ route, navigation }: ScreenProps<'Studio'>) {
   return (
     <Screen>
       {entry.visit ? (
-        <Studio visit={entry.visit} quote={quote} onLeave={goBack} onSaved={showSaved} />
+        <Studio
+          key={entry.visit.newId}
+          visit={entry.visit}
+          quote={quote}
+          onLeave={goBack}
+          onSaved={showSaved}
+        />
       ) : (
         <>
           <TopBar title="Studio" leave="Cancel" onLeave={goBack} />

@@ -51,6 +51,7 @@ export function paintStroke(canvas: SkCanvas, original: SkImage, stroke: Stroke)
  * `flattened`, it makes a live stroke cost the same however many came before.
  */
 export function flattenPhoto({ original, flattened, strokes }: Photo): SkImage {
+  'worklet';
   const surface = makeSurface(original.width(), original.height());
   const canvas = surface.getCanvas();
   const replace = Skia.Paint();

@@ -9,8 +9,8 @@ import {
 
 import { CARD } from '@/constants/card';
 import type { Theme } from '@/design';
-import { centerOf } from '@/rules/studio/geometry';
-import { handleSpot, handlesOf, rotorSpot } from '@/rules/studio/handles';
+import { centerOf, times } from '@/rules/studio/geometry';
+import { halfBox, handleSpot, handlesOf, rotorSpot } from '@/rules/studio/handles';
 import type { Guide } from '@/rules/studio/snapping';
 import { onScreen, type Viewport } from '@/rules/studio/viewport';
 import type { Point } from '@/types/studio';
@@ -19,6 +19,7 @@ import type { Frame, Layer } from '@/types/template';
 // Screen points.
 const CORNER = 12;
 const SIDE = { length: 16, thickness: 7 };
+const OUTLINE = 3;
 const ROTOR = 24;
 const SHADOW = { drop: 2, blur: 4 };
 
@@ -76,15 +77,22 @@ function paintRotor(pen: Pen): void {
 export function paintSelection(pen: Pen, layer: Layer, frame: Frame): void {
   'worklet';
   const { canvas, view, colors } = pen;
+  // Clear of the layer, so that a thin line can still be seen inside its outline.
+  const around = (side: number) => Math.max(side * view.scale + OUTLINE, CORNER);
+  const handles = handlesOf(layer, view.scale);
   drawAt(pen, centerOf(frame), frame.rotation, () => {
-    const outline = centeredBox(frame.w * view.scale, frame.h * view.scale);
+    const outline = centeredBox(around(frame.w), around(frame.h));
     // Light on dark, so that it shows on any card.
-    canvas.drawRect(outline, ink(pen, layer.locked ? colors.accent : colors.scrim, 3));
+    canvas.drawRect(outline, ink(pen, layer.locked ? colors.accent : colors.scrim, OUTLINE));
     canvas.drawRect(outline, ink(pen, colors.handle, 1.25));
+    if (layer.locked || handles.every(({ y }) => y === 0)) return;
+    const { x, y } = times(halfBox(frame, view.scale), 2 * view.scale);
+    const isStoodOff = x > outline.width + 1 || y > outline.height + 1;
+    if (isStoodOff) canvas.drawRect(centeredBox(x, y), ink(pen, colors.accent, 1));
   });
   if (layer.locked) return;
 
-  for (const handle of handlesOf(layer, view.scale)) {
+  for (const handle of handles) {
     const extent = (across: number) => (across ? SIDE.thickness : SIDE.length);
     drawAt(pen, handleSpot(frame, handle, view.scale), frame.rotation, () => {
       if (handle.x && handle.y) paintKnob(pen, CORNER, CORNER);
@@ -103,7 +111,7 @@ export function paintGuide(pen: Pen, guide: Guide): void {
 
 export function paintBrushRing(pen: Pen, { x, y }: Point, size: number): void {
   'worklet';
-  pen.canvas.drawCircle(x, y, size / 2, ink(pen, pen.colors.scrim, 3));
+  pen.canvas.drawCircle(x, y, size / 2, ink(pen, pen.colors.scrim, OUTLINE));
   pen.canvas.drawCircle(x, y, size / 2, ink(pen, pen.colors.handle, 1.5));
 }
 

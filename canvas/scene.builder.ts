@@ -76,14 +76,17 @@ export class SceneBuilder {
     const before = known?.photo && known.layer.kind === 'image' ? known.layer : undefined;
     const inHand = before?.assetPath === layer.assetPath ? before.eraseMaskPath : undefined;
     const { base, strokes: added } = this.masks.trace(layer.eraseMaskPath, inHand);
-    const photo =
-      base === inHand
-        ? known?.photo
-        : await loadPhoto({ ...layer, eraseMaskPath: base }, this.sources.documents, 'preview');
+    const load = (eraseMaskPath: string | null) =>
+      loadPhoto({ ...layer, eraseMaskPath }, this.sources.documents, 'preview');
+    const photo = base === inHand ? known?.photo : await load(base);
     if (!photo) return undefined;
-
     const strokes = [...photo.strokes, ...added];
     if (strokes.length === 0) return photo;
-    return { ...photo, flattened: flattenPhoto({ ...photo, strokes }), strokes: [] };
+
+    // From now on only the restore brush needs the original, and a fresh one is in no cache.
+    const spare = photo.flattened ? photo : ((await load(null).catch(() => null)) ?? photo);
+    const flattened = flattenPhoto({ ...photo, strokes });
+    if (photo !== spare && photo !== known?.photo) photo.original.dispose();
+    return { original: spare.original, flattened, strokes: [] };
   }
 }

@@ -3,9 +3,11 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 import { CARD } from '@/constants/card';
 import type { Outcome } from '@/rules/studio/outcome';
 import type { Viewport } from '@/rules/studio/viewport';
-import type { Frame, TextLayer } from '@/types/template';
+import type { Frame, ImageLayer, TextLayer } from '@/types/template';
 
 import { beginCard, composeLayer, enterFrame } from './layer.composer';
+import { flattenPhoto } from './mask.painter';
+import type { Photo } from './photo.loader';
 import { paintPhoto } from './photo.painter';
 import type { SceneItem } from './scene.builder';
 
@@ -20,12 +22,21 @@ function unstretched(layer: TextLayer, recorded: Frame): Frame {
   return { x, y: (layer.h - h) * SHARE_BEFORE[layer.verticalAlign], w, h, rotation: 0 };
 }
 
+/** On the GPU, a stroke would take a screen-sized layer and leave a mask in the cache at each frame. */
+function paintBrushedPhoto(canvas: SkCanvas, layer: ImageLayer, photo: Photo): void {
+  'worklet';
+  if (photo.strokes.length === 0) return paintPhoto(canvas, layer, photo);
+  const flattened = flattenPhoto(photo);
+  paintPhoto(canvas, layer, { ...photo, flattened, strokes: [] });
+  flattened.dispose();
+}
+
 function paintItem(canvas: SkCanvas, { layer, recorded, photo }: SceneItem): void {
   'worklet';
   if (layer.kind === 'shape' && recorded) return composeLayer(canvas, recorded, layer);
   canvas.save();
   enterFrame(canvas, layer);
-  if (layer.kind === 'image' && photo) paintPhoto(canvas, layer, photo);
+  if (layer.kind === 'image' && photo) paintBrushedPhoto(canvas, layer, photo);
   if (layer.kind === 'text' && recorded) {
     composeLayer(canvas, recorded, unstretched(layer, recorded.frame));
   }

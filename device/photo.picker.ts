@@ -11,7 +11,7 @@ const JPEG_QUALITY = 0.9;
 const MAY_BE_TRANSPARENT = /png|webp|gif|avif|tiff|svg/;
 
 /** The files that the picker and the manipulator leave behind, by address. */
-export interface TemporaryFiles {
+interface TemporaryFiles {
   read(uri: string): Promise<Uint8Array>;
   remove(uri: string): void;
 }

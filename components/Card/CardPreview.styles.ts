@@ -5,6 +5,9 @@ const LOWEST_STAGE = 160;
 /** Past this width for its height, the screen puts the buttons beside the card. */
 export const SIDE_BY_SIDE_ASPECT = 1.5;
 
+/** At the usual text size, two buttons share a row of the narrowest phone. */
+export const halfAt = (textScale: number) => ({ flexGrow: 1, flexBasis: 136 * textScale });
+
 export const useStyles = themedStyles(() => ({
   body: { flexGrow: 1 },
   wideBody: { flexDirection: 'row' },
@@ -14,5 +17,4 @@ export const useStyles = themedStyles(() => ({
   actions: { gap: space.md },
   sideActions: { flex: 1, justifyContent: 'center' },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1 },
 }));

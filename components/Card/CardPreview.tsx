@@ -4,6 +4,7 @@ import type { Card } from '@/canvas/card.renderer';
 import { Button } from '@/components/ui/Button';
 import { ScreenBody } from '@/components/ui/Screen';
 import { CARD } from '@/constants/card';
+import { useTextScale } from '@/contexts/HostContext';
 import { useCardDelivery } from '@/hooks/useCardDelivery';
 import { useCardImage } from '@/hooks/useCardImage';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
@@ -11,7 +12,7 @@ import { cite } from '@/rules/citation';
 
 import { CardFace } from './CardFace';
 import { CardNotice } from './CardNotice';
-import { SIDE_BY_SIDE_ASPECT, useStyles } from './CardPreview.styles';
+import { SIDE_BY_SIDE_ASPECT, halfAt, useStyles } from './CardPreview.styles';
 
 interface CardPreviewProps {
   card: Card;
@@ -21,6 +22,7 @@ interface CardPreviewProps {
 
 export function CardPreview({ card, onStaged, onEditTemplate }: CardPreviewProps) {
   const styles = useStyles();
+  const half = halfAt(useTextScale());
   const [body, onBodyLayout] = useMeasuredSize();
   const [stage, onStageLayout] = useMeasuredSize();
   const isWide = body !== null && body.width > SIDE_BY_SIDE_ASPECT * body.height;
@@ -55,14 +57,14 @@ export function CardPreview({ card, onStaged, onEditTemplate }: CardPreviewProps
             tone="outlined"
             isBusy={isSaving}
             onPress={save}
-            style={styles.half}
+            style={half}
           />
           <Button
             label="Edit template"
             icon="brush-outline"
             tone="outlined"
             onPress={onEditTemplate}
-            style={styles.half}
+            style={half}
           />
         </View>
       </View>

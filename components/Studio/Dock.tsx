@@ -10,11 +10,11 @@ import type { StudioLayout } from '@/hooks/studio/useStudioLayout';
 import type { Tools } from '@/hooks/studio/useStudioTools';
 
 import { useStyles } from './Dock.styles';
-import { LayerBar, LayerTitle, OrderButtons } from './LayerBar';
+import { LayerBar, LayerTitle } from './LayerBar';
 import { AddPanel } from './panels/AddPanel';
 import { ErasePanel } from './panels/ErasePanel';
-import { LayerList } from './panels/LayerList';
-import { propertiesOf } from './properties';
+import { LayersPanel } from './panels/LayersPanel';
+import { propertiesOf } from './properties/propertiesOf';
 import { PropertyChips } from './PropertyChips';
 import { ToolTiles } from './ToolTiles';
 
@@ -44,9 +44,9 @@ export function Dock({ editor, tools, flaws, layout }: DockProps) {
   const styles = useStyles();
   const { tool } = tools;
   const selection = editor.selected && { layer: editor.selected, editor };
-  const properties = selection ? propertiesOf(selection, tools.importPhoto) : [];
+  const properties = selection ? propertiesOf(selection, tools.importPhoto, layout.isCramped) : [];
   const open = properties.find(({ name }) => name === tools.property);
-  const isBare = layout.isCramped || (layout.isShort && open !== undefined);
+  const isBare = layout.isCramped || (layout.isShort && (open !== undefined || tool === 'Layers'));
 
   return (
     <View
@@ -68,11 +68,8 @@ export function Dock({ editor, tools, flaws, layout }: DockProps) {
               <ErasePanel editor={editor} tools={tools} />
             </Panel>
           )}
-          {tool === 'Layers' && <LayerList editor={editor} />}
-          {tool === 'Layers' && selection && (
-            <LayerBar {...selection}>
-              <OrderButtons {...selection} />
-            </LayerBar>
+          {tool === 'Layers' && (
+            <LayersPanel editor={editor} onDone={() => tools.toggleTool(tool)} />
           )}
           {!tool && !selection && (
             <Text color="secondary" maxScale={TIGHT_SCALE} centered style={styles.hint}>

@@ -5,7 +5,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TIGHT_SCALE } from '@/design';
 import type { LayerProps } from '@/hooks/studio/useEditor';
-import { reorderedIndex } from '@/rules/studio/layerEdits';
 import { layerName } from '@/rules/studio/layerNames';
 
 import { useStyles } from './LayerBar.styles';
@@ -55,21 +54,4 @@ export function LayerTitle({ layer, editor, flaw }: LayerProps & { flaw?: string
       )}
     </View>
   );
-}
-
-const STEPS = [
-  { move: 'forward', label: 'Bring forward', icon: 'arrow-up' },
-  { move: 'backward', label: 'Send backward', icon: 'arrow-down' },
-] as const;
-
-export function OrderButtons({ layer, editor }: LayerProps) {
-  return STEPS.map(({ move, ...button }) => (
-    <IconButton
-      key={move}
-      {...button}
-      size="md"
-      disabled={reorderedIndex(editor.layers, layer.id, move) === null}
-      onPress={() => editor.reorder(layer, move)}
-    />
-  ));
 }

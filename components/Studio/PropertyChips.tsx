@@ -1,13 +1,15 @@
-import type { ComponentProps } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ComponentProps } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
 import { useDisplayFont } from '@/hooks/useDisplayFont';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { FontId } from '@/types/template';
 
-import type { Property } from './properties';
-import { useStyles } from './PropertyChips.styles';
+import { useStyles } from './controls/controls.styles';
+import { DoneButton } from './DoneButton';
+import type { Property } from './properties/property';
 
 function FontChip({ fontId, ...chip }: ComponentProps<typeof Chip> & { fontId: FontId }) {
   return <Chip {...chip} fontFamily={useDisplayFont(fontId)} />;
@@ -19,38 +21,61 @@ interface PropertyChipsProps {
   onToggle(name: string): void;
 }
 
+function PropertyChip({
+  property,
+  isOpen,
+  onToggle,
+}: {
+  property: Property;
+  isOpen: boolean;
+  onToggle(): void;
+}) {
+  const { name, value = name, leading, fontId, onPress } = property;
+  const chip = {
+    label: value,
+    name: value.startsWith(name) ? value : `${name} ${value}`,
+    leading,
+    isOn: onPress ? undefined : isOpen,
+    onPress: onPress ?? onToggle,
+  };
+  return fontId ? <FontChip {...chip} fontId={fontId} /> : <Chip {...chip} />;
+}
+
+/** The open chip slides to the middle, which brings its neighbors into reach. */
 export function PropertyChips({ properties, open, onToggle }: PropertyChipsProps) {
   const styles = useStyles();
+  const row = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+  const [size, onLayout] = useMeasuredSize();
+  const [middles, setMiddles] = useState<Record<string, number>>({});
+  const middle = open && middles[open.name];
+
+  useEffect(() => {
+    if (size && middle)
+      row.current?.scrollTo({ x: Math.max(middle - size.width / 2, 0), animated });
+  }, [size, middle, animated]);
+
   return (
     <View style={styles.row}>
-      <View style={styles.chips}>
-        <ChipRow>
-          {properties.map(({ name, value = name, leading, fontId, onPress }) => {
-            const chip = {
-              label: value,
-              name: value.startsWith(name) ? value : `${name} ${value}`,
-              leading,
-              isOn: onPress ? undefined : name === open?.name,
-              onPress: onPress ?? (() => onToggle(name)),
-            };
-            return fontId ? (
-              <FontChip key={name} {...chip} fontId={fontId} />
-            ) : (
-              <Chip key={name} {...chip} />
-            );
-          })}
+      <View onLayout={onLayout} style={styles.fill}>
+        <ChipRow ref={row}>
+          {properties.map((property, index) => (
+            <View
+              key={`${index} ${property.name}`}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setMiddles((known) => ({ ...known, [property.name]: layout.x + layout.width / 2 }))
+              }
+            >
+              <PropertyChip
+                property={property}
+                isOpen={property === open}
+                onToggle={() => onToggle(property.name)}
+              />
+            </View>
+          ))}
         </ChipRow>
       </View>
-      {open && (
-        <View style={styles.done}>
-          <IconButton
-            label="Done"
-            icon="checkmark"
-            color="accentText"
-            onPress={() => onToggle(open.name)}
-          />
-        </View>
-      )}
+      {open && <DoneButton onPress={() => onToggle(open.name)} />}
     </View>
   );
 }

@@ -2,8 +2,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
-import { StorageFault } from '@/components/ui/StorageFault';
 import { TopBar } from '@/components/ui/TopBar';
 import { useEditor } from '@/hooks/studio/useEditor';
 import { useScene } from '@/hooks/studio/useScene';
@@ -16,6 +14,7 @@ import type { QuoteContent } from '@/types/quote';
 
 import { Dock } from './Dock';
 import { useStyles } from './Studio.styles';
+import { StudioNotice } from './StudioNotice';
 import { Workbench } from './Workbench';
 
 interface StudioProps {
@@ -62,15 +61,17 @@ export function Studio({ visit, quote, onLeave, onSaved }: StudioProps) {
               style={styles.save}
             />
           </TopBar>
-          {failure ? (
-            <Notice tone="failure" message={failure} />
-          ) : (
-            <StorageFault sliceName="studioDraft" subject="your unsaved template" />
-          )}
+          <StudioNotice failure={failure} />
         </>
       )}
       <View style={[styles.fill, layout.isWide && styles.sideBySide]}>
-        <Workbench editor={editor} items={items} masks={visit.masks} tools={tools} />
+        <Workbench
+          editor={editor}
+          items={items}
+          masks={visit.masks}
+          showsSelection={!layout.isCramped}
+          tools={tools}
+        />
         <Dock editor={editor} tools={tools} flaws={flaws} layout={layout} />
       </View>
     </View>

@@ -13,8 +13,13 @@ export function StudioObstacle({ entry }: { entry: ReturnType<typeof useStudioVi
           title="You have an unfinished template"
           message="The Studio holds one at a time."
         >
-          <Button label="Continue it" onPress={entry.resumeOtherWork} />
-          <Button label="Discard it" tone="outlined" onPress={entry.discardOtherWork} />
+          <Button label="Continue it" shape="pill" onPress={entry.resumeOtherWork} />
+          <Button
+            label="Discard it"
+            shape="pill"
+            tone="outlined"
+            onPress={entry.discardOtherWork}
+          />
         </EmptyState>
       );
     case 'unreadable':

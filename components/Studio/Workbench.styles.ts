@@ -8,8 +8,9 @@ export const useStyles = themedStyles(({ colors }) => ({
     ...elevation.resting,
     position: 'absolute',
     right: space.xs,
-    bottom: space.sm,
+    bottom: space.xs,
     borderRadius: corner.full,
     backgroundColor: colors.surface,
   },
+  level: { flexDirection: 'row-reverse' },
 }));

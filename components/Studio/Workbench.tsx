@@ -6,6 +6,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { SceneItem } from '@/canvas/scene.builder';
 import { IconButton } from '@/components/ui/IconButton';
+import { CARD } from '@/constants/card';
 import type { Editor } from '@/hooks/studio/useEditor';
 import { useStage, type Stage } from '@/hooks/studio/useStage';
 import { useStageDrawing } from '@/hooks/studio/useStageDrawing';
@@ -21,6 +22,7 @@ import { useStyles } from './Workbench.styles';
 const ZOOM_STEP = 2;
 
 function LiveCanvas({ stage, size }: { stage: Stage; size: Size }) {
+  // Skia's view takes no list of styles in a browser.
   return (
     <SkiaPictureView nativeID={useStageDrawing(stage)} style={{ ...useStyles().canvas, ...size }} />
   );
@@ -31,18 +33,20 @@ interface WorkbenchProps {
   items: SharedValue<SceneItem[]>;
   masks: MaskLedger;
   tools: Tools;
+  /** False where the card is so small that handles would hide it. */
+  showsSelection: boolean;
 }
 
-export function Workbench({ editor, items, masks, tools }: WorkbenchProps) {
+export function Workbench({ editor, items, masks, tools, showsSelection }: WorkbenchProps) {
   const styles = useStyles();
   const { selected, select, apply } = editor;
   const brush = tools.erased ? tools.brush : null;
-  const { stage, fitInto, magnify } = useStage(
-    items,
-    (tools.erased ?? selected)?.id ?? null,
-    brush,
-  );
+  const active = tools.erased ?? (showsSelection ? selected : undefined);
+  const { stage, fitInto, magnify } = useStage(items, active?.id ?? null, brush);
   const [canvasSize, setCanvasSize] = useState<Size>();
+
+  const hasRoomBelow =
+    canvasSize && canvasSize.height / canvasSize.width > CARD.height / CARD.width;
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const { width, height } = layout;
@@ -73,7 +77,7 @@ export function Workbench({ editor, items, masks, tools }: WorkbenchProps) {
         </View>
       </GestureDetector>
       {brush && (
-        <View style={styles.zoom}>
+        <View style={[styles.zoom, hasRoomBelow && styles.level]}>
           <IconButton label="Zoom in" icon="add" onPress={() => magnify(ZOOM_STEP)} />
           <IconButton label="Zoom out" icon="remove" onPress={() => magnify(1 / ZOOM_STEP)} />
         </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useStyles } from './Chip.styles';
@@ -55,10 +55,11 @@ export function Chip({
 }
 
 /** One line of chips that scrolls sideways, from screen margin to screen margin. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }) {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -18,5 +18,6 @@ export const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: space.lg,
     borderRadius: corner.full,
   },
+  snug: { paddingHorizontal: space.xs },
   chosen: { backgroundColor: colors.accent },
 }));

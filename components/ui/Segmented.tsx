@@ -29,7 +29,9 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.face, isChosen && styles.chosen]}>
+            <View
+              style={[styles.face, options.length > 3 && styles.snug, isChosen && styles.chosen]}
+            >
               <Text
                 variant="label"
                 color={isChosen ? 'onAccent' : 'secondary'}

@@ -8,22 +8,24 @@ import type { Point } from '@/types/studio';
 type Grab = (start: Point) => (shift: Point) => void;
 
 /** A control is drawn again as it moves, so the drag in progress is kept apart from any one render. */
-function dragTracker() {
+function createDrag() {
   let follow = (_at: Point) => {};
-  return (grab: Grab, onRelease: () => void) =>
-    Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .onBegin((start) => {
-        const onShift = grab(start);
-        follow = (at) => onShift(minus(at, start));
-      })
-      .onUpdate((at) => follow(at))
-      .onFinalize(() => onRelease());
+  return {
+    begin(grab: Grab, start: Point) {
+      const onShift = grab(start);
+      follow = (at) => onShift(minus(at, start));
+    },
+    move: (at: Point) => follow(at),
+  };
 }
 
 /** The gesture of a slider or a pad. */
 export function useDrag(grab: Grab, onRelease: () => void) {
-  const [track] = useState(dragTracker);
-  return track(grab, onRelease);
+  const [drag] = useState(createDrag);
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin((start) => drag.begin(grab, start))
+    .onUpdate((at) => drag.move(at))
+    .onFinalize(() => onRelease());
 }

@@ -14,8 +14,9 @@ const viewApi = globalThis.SkiaViewApi;
 let lastViewId = 0;
 const nextViewId = () => (lastViewId += 1);
 
-function replacePicture(shown: SharedValue<SkPicture | null>, picture: SkPicture | null): void {
+function show(viewId: number, shown: SharedValue<SkPicture | null>, picture: SkPicture | null) {
   'worklet';
+  viewApi.setJsiProperty(viewId, 'picture', picture);
   shown.get()?.dispose();
   shown.set(picture);
 }
@@ -45,13 +46,12 @@ export function useStageDrawing(stage: Stage): string {
     },
     (moment) => {
       'worklet';
-      const picture = recordStage(moment, colors);
-      viewApi.setJsiProperty(viewId, 'picture', picture);
-      replacePicture(shown, picture);
+      show(viewId, shown, recordStage(moment, colors));
     },
   );
 
-  useEffect(() => () => scheduleOnUI(replacePicture, shown, null), [shown]);
+  // Skia would keep for ever a frame that was sent just after its view had gone.
+  useEffect(() => () => scheduleOnUI(show, viewId, shown, null), [viewId, shown]);
 
   return String(viewId);
 }

@@ -11,6 +11,12 @@ import { onCard, viewportOf } from '@/rules/studio/viewport';
 
 import type { Stage } from './useStage';
 
+function withTouches(down: TouchData[], changed: TouchData[], areDown: boolean): TouchData[] {
+  'worklet';
+  const others = down.filter(({ id }) => changed.every((touch) => touch.id !== id));
+  return [...others, ...(areDown ? changed : [])].sort((a, b) => a.id - b.id);
+}
+
 function follow(stage: Stage, fingers: Fingers): void {
   'worklet';
   const [room, zoom, brush] = [stage.room.get(), stage.zoom.get(), stage.brush.get()];
@@ -56,12 +62,10 @@ export function useStageGesture(stage: Stage, onFinished: (outcome: Outcome) => 
   // Kept here because `allTouches` includes a lifted finger on some platforms and not on others.
   const touches = useSharedValue<TouchData[]>([]);
 
-  const track = ({ changedTouches }: GestureTouchEvent, areDown: boolean) => {
+  const track = (event: GestureTouchEvent, areDown: boolean) => {
     'worklet';
-    const others = touches.get().filter(({ id }) => changedTouches.every((it) => it.id !== id));
-    const down = [...others, ...(areDown ? changedTouches : [])].sort((a, b) => a.id - b.id);
-    touches.set(down);
-    const [first, second] = down;
+    touches.set(withTouches(touches.get(), event.changedTouches, areDown));
+    const [first, second] = touches.get();
     if (first) follow(stage, second ? [first, second] : [first]);
     else scheduleOnRN(onFinished, finish(stage));
   };

@@ -1,5 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { useToast } from '@/contexts/ToastContext';
 import { isSame } from '@/rules/studio/history';
 import { faultChanged } from '@/store/faults.slice';
 import { useAppDispatch } from '@/store/store.hooks';
@@ -15,9 +16,15 @@ const LULL = 200;
 /** Keeps unsaved work as a draft, and asks before it is dropped. Call the result once it is saved. */
 export function useStudioDraft(visit: Visit, { layers, isSettled }: Editor): () => void {
   const dispatch = useAppDispatch();
+  const toast = useToast();
   const latest = useRef(layers);
   const isDropped = useRef(false);
   const hasChanges = !isSame(layers, visit.baseline);
+
+  const welcomeBack = useEffectEvent(() => toast.success('Picked up where you left off'));
+  useEffect(() => {
+    if (visit.resumed) welcomeBack();
+  }, [visit]);
 
   useEffect(() => {
     const { source, newId, masks } = visit;

@@ -8,7 +8,7 @@ import { useBackButton } from '../useBackButton';
 import type { Editor } from './useEditor';
 import { usePhotoImport } from './usePhotoImport';
 
-export type Tool = 'Text' | 'Shape' | 'Photo' | 'Erase' | 'Layers';
+type Tool = 'Text' | 'Shape' | 'Photo' | 'Erase' | 'Layers';
 
 const FIRST_BRUSH: Brush = { mode: 'erase', size: 32 };
 
@@ -19,6 +19,9 @@ export function useStudioTools(editor: Editor) {
   const [importPhoto, isImporting] = usePhotoImport(editor);
 
   const photos = tool === 'Erase' ? photosIn(editor.layers) : [];
+
+  // A property stays open from layer to layer, but does not spring back after a look at the bare card.
+  if (property && !editor.selected) setOpen({});
 
   const close = () => setOpen({});
   useBackButton(close, tool !== undefined || property !== undefined);

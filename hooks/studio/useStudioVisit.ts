@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { useStore } from 'react-redux';
 
 import { LIMITS } from '@/constants/limits';
 import { BUILT_IN_TEMPLATES } from '@/constants/templates';
@@ -8,8 +7,7 @@ import { BLANK_LAYERS } from '@/constants/templates/starters';
 import { useServices, useStorage } from '@/contexts/ServicesContext';
 import type { Layers } from '@/rules/studio/layerEdits';
 import { MaskLedger } from '@/storage/mask.ledger';
-import { useAppDispatch } from '@/store/store.hooks';
-import type { RootState } from '@/store/store.types';
+import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
 import { studioDraftChanged } from '@/store/studioDraft.slice';
 import { sweepFiles } from '@/store/templates.thunks';
 import type { Template } from '@/types/template';
@@ -27,20 +25,22 @@ export interface Visit {
   masks: MaskLedger;
 }
 
-export type Obstacle = 'loading' | 'otherWork' | 'unreadable' | 'full';
+type Obstacle = 'loading' | 'otherWork' | 'unreadable' | 'full';
 
 /** Begins a visit as soon as nothing stands in the way. No file is swept until it ends. */
 export function useStudioVisit(templateId: string | undefined) {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
   const { sweeper } = useStorage();
   const { documents } = useServices();
   const own = useTemplates();
-  // Read once: from here on the Studio writes the draft.
-  const [draft, setDraft] = useState(() => store.getState().studioDraft.value);
   const [sourceId, setSourceId] = useState(templateId ?? null);
   const [freshId] = useState(() => randomUUID());
   const [visit, setVisit] = useState<Visit>();
+  const draft = useAppSelector(({ studioDraft: { value } }) =>
+    value?.newId === visit?.newId ? null : value,
+  );
+  // An earlier visit's draft turns up this late when a failed read is tried again.
+  if (visit && draft) setVisit(undefined);
 
   useEffect(() => {
     const release = sweeper.hold();
@@ -76,9 +76,6 @@ export function useStudioVisit(templateId: string | undefined) {
     obstacle,
     retry: own.retry,
     resumeOtherWork: () => setSourceId(draft?.sourceId ?? null),
-    discardOtherWork() {
-      dispatch(studioDraftChanged(null));
-      setDraft(null);
-    },
+    discardOtherWork: () => dispatch(studioDraftChanged(null)),
   };
 }

@@ -14,7 +14,7 @@ const STRAY_POINTS = 12;
 const PRECISION = 10_000;
 
 /** What the brush works on. `aspect` is the photo's width over its height. */
-export interface Easel {
+interface Easel {
   layer: ImageLayer;
   aspect: number;
   brush: Brush;

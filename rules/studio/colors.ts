@@ -55,17 +55,15 @@ export function stopToAdd(fill: Fill): GradientStop {
   };
 }
 
-/** The template's own colors that the palette lacks, topmost first, and then the palette. */
+/** The palette, with the template's own plain colors straight after its white and black. */
 export function swatchesFor(layers: Layers): { name: string; color: string }[] {
-  const palette = Object.entries(SWATCHES).map(([name, color]) => ({ name, color }));
   const used = layers.flatMap((layer) => {
-    if (layer.kind === 'shape') return stopsOf(layer.fill).map(({ color }) => color);
-    return layer.kind === 'text' ? [layer.color] : [];
+    if (layer.kind === 'shape' && layer.fill.type === 'solid') return leadingColor(layer.fill);
+    return layer.kind === 'text' ? layer.color : [];
   });
-  const own = [...new Set(used.reverse().map(hexOf))]
-    .filter((color) => !palette.some((swatch) => swatch.color === color))
-    .map((color) => ({ name: color, color }));
-  return [...own, ...palette];
+  const names = new Map<string, string>(Object.entries(SWATCHES).map(([name, hex]) => [hex, name]));
+  const colors = new Set([SWATCHES.White, SWATCHES.Black, ...used.map(hexOf), ...names.keys()]);
+  return [...colors].map((color) => ({ name: names.get(color) ?? color, color }));
 }
 
 /** A color that shows on a template: its quote's, or else one that stands out from its ground. */

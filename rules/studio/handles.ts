@@ -3,7 +3,7 @@ import type { Point } from '@/types/studio';
 import type { Frame, Layer } from '@/types/template';
 
 import type { Handle } from './frames';
-import { distance, intoFrame, outOfFrame } from './geometry';
+import { centerOf, distance, intoFrame, outOfFrame } from './geometry';
 import { onScreen, type Viewport } from './viewport';
 
 const ENDS = [-1, 1].map((x) => ({ x, y: 0 }));
@@ -14,7 +14,7 @@ const CORNERS = ENDS.flatMap(({ x }) => [-1, 1].map((y) => ({ x, y })));
 const PERCHES = [1, -1].flatMap((outward) => [-1, 1].map((edge) => ({ edge, outward })));
 
 /** Half the box that the handles sit on. It stands off a small layer, to leave room to drag it. */
-function halfBox({ w, h }: Frame, scale: number): Point {
+export function halfBox({ w, h }: Frame, scale: number): Point {
   'worklet';
   return { x: Math.max(w / 2, TOUCH.reach / scale), y: Math.max(h / 2, TOUCH.reach / scale) };
 }
@@ -43,8 +43,10 @@ export function rotorSpot(frame: Frame, atRest: Frame, view: Viewport): Point | 
     return outOfFrame(placed, { x: 0, y });
   };
   const perch = PERCHES.find((candidate) => {
-    const { x, y } = onScreen(view, spotOn(atRest, candidate));
-    return Math.min(x, y, view.room.width - x, view.room.height - y) >= TOUCH.reach / 2;
+    const spot = spotOn(atRest, candidate);
+    const { x, y } = onScreen(view, spot);
+    const isInSight = Math.min(x, y, view.room.width - x, view.room.height - y) >= TOUCH.reach / 2;
+    return isInSight && distance(spot, centerOf(atRest)) * view.scale > 2 * TOUCH.reach;
   });
   return perch ? spotOn(frame, perch) : null;
 }

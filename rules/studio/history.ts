@@ -1,6 +1,6 @@
 import { HISTORY_STEPS } from '@/constants/studio';
 
-export interface History<State> {
+interface History<State> {
   past: readonly State[];
   present: State;
   future: readonly State[];

@@ -19,7 +19,7 @@ import { snapTurn } from './snapping';
 import type { Viewport } from './viewport';
 
 /** What the fingers come down on. */
-export interface Board {
+interface Board {
   layers: readonly Layer[];
   selectedId: string | null;
   view: Viewport;
@@ -59,7 +59,7 @@ function takeHold(board: Board, fingers: Fingers): Hold {
   const isOnSelected = selected && (grip !== null || gapTo(selected, point) < reach / 2);
   const layer = isOnSelected ? selected : tapped;
   return {
-    tappedId: tapped?.id ?? null,
+    tappedId: (grip === 'rotor' ? selected : tapped)?.id ?? null,
     layer: layer?.locked ? undefined : layer,
     grip,
     start: { fingers: [point], moved: null },
@@ -77,8 +77,9 @@ function changeFingers(hold: Hold, board: Board, fingers: Fingers): Hold {
   return { tappedId: board.selectedId, layer, grip: null, start, isPastSlop: false, moved };
 }
 
-function moveLayer({ grip, start }: Hold, layer: Layer, board: Board, fingers: Fingers): Moved {
+function moveLayer(hold: Hold, layer: Layer, board: Board, fingers: Fingers): Moved | null {
   'worklet';
+  const { grip, start } = hold;
   const from = frameOf(start.moved?.frame ?? layer);
   const pinch = pinchOf(start.fingers, fingers);
   const shift = minus(pinch.to, pinch.from);
@@ -97,6 +98,8 @@ function moveLayer({ grip, start }: Hold, layer: Layer, board: Board, fingers: F
     move = snapTurn(from, bearing(center, pinch.to) - bearing(center, pinch.from));
   } else if (grip) {
     move = resizeMove(from, grip, shift, keepsShape(layer, grip), magnets);
+    // Pushing it back onto the card would move the corner that has to stay put.
+    if (keepOnCard(move.frame) !== move.frame) return hold.moved;
   } else {
     move = dragMove(from, shift, magnets);
   }

@@ -18,7 +18,7 @@ export function layerName(layer: Layer, layers: Layers): string {
       return layer === groundOf(layers) ? 'Background' : SHAPE_NAMES[layer.shapeType];
     case 'text': {
       const words = layer.binding === 'static' && tidyName(layer.staticText ?? '');
-      return words ? `“${words}”` : `${BINDING_NAMES[layer.binding]} text`;
+      return words || `${BINDING_NAMES[layer.binding]} text`;
     }
     case 'image': {
       const photos = photosIn(layers);

@@ -20,7 +20,7 @@ export interface Move {
 }
 
 /** What a layer snaps to, and from how many card pixels away. */
-export interface Magnets {
+interface Magnets {
   others: readonly Frame[];
   pull: number;
 }

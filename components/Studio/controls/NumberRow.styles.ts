@@ -1,4 +1,4 @@
-import { space, themedStyles } from '@/design';
+import { size, space, themedStyles } from '@/design';
 
 /** Of the field, in ems: a sign and four digits. */
 export const FIELD_EMS = 3;
@@ -6,6 +6,11 @@ export const FIELD_EMS = 3;
 export const useStyles = themedStyles(() => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingTop: space.sm },
   track: { flex: 1 },
-  label: { position: 'absolute', top: -space.xs, left: space.xs, pointerEvents: 'none' },
+  label: {
+    position: 'absolute',
+    bottom: (size.target + size.dot.md) / 2,
+    left: space.xs,
+    pointerEvents: 'none',
+  },
   number: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 }));

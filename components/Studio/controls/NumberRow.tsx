@@ -14,8 +14,10 @@ import { Slider, type SliderProps } from './Slider';
 // An iPhone's number pads have neither a minus nor a return key.
 const KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+type NumberRowProps = Omit<SliderProps, 'paint'> & { onFocus?(): void };
+
 /** A number set roughly by a slider, finely by its buttons, or exactly by typing. */
-export function NumberRow({ label, range, ...given }: Omit<SliderProps, 'paint'>) {
+export function NumberRow({ label, range, onFocus, ...given }: NumberRowProps) {
   const styles = useStyles();
   const { fontSize = 0 } = useTypeStyle('label');
   const live = { ...given, value: Math.round(given.value) };
@@ -53,6 +55,7 @@ export function NumberRow({ label, range, ...given }: Omit<SliderProps, 'paint'>
         variant="label"
         keyboardType={KEYPAD}
         read={read}
+        onFocus={onFocus}
         frameStyle={{ width: fontSize * FIELD_EMS + space.lg }}
         style={styles.number}
       />

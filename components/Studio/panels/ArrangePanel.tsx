@@ -24,8 +24,14 @@ const REORDERINGS = [
   { move: 'front', label: 'To front', icon: 'play-skip-forward-outline' },
 ] as const;
 
-function Controls({ tab, ...props }: LayerProps & { tab: keyof typeof TAB_NAMES }) {
+interface ArrangeProps extends LayerProps {
+  /** There is room over the keyboard for only the number being typed. */
+  isCramped: boolean;
+}
+
+function Controls({ tab, isCramped, ...props }: ArrangeProps & { tab: keyof typeof TAB_NAMES }) {
   const { layer, editor } = props;
+  const [typedKey, setTypedKey] = useState<string>();
   if (tab === 'order') {
     return (
       <Tiles
@@ -57,19 +63,21 @@ function Controls({ tab, ...props }: LayerProps & { tab: keyof typeof TAB_NAMES 
     ],
     rotate: [{ key: 'rotation', label: 'Rotation', range: RANGES.rotation }],
   } as const;
-  return numbers[tab].map(({ key, ...row }) => (
-    <NumberRow key={key} {...row} {...layerValue(props, key)} />
-  ));
+  return numbers[tab]
+    .filter(({ key }) => !isCramped || key === typedKey)
+    .map(({ key, ...row }) => (
+      <NumberRow key={key} {...row} {...layerValue(props, key)} onFocus={() => setTypedKey(key)} />
+    ));
 }
 
 /** By buttons and numbers, all that a gesture can do to a layer. */
-export function ArrangePanel(props: LayerProps) {
+export function ArrangePanel(props: ArrangeProps) {
   const styles = useStyles();
   const isTyping = useHostState('keyboardOverlap') > 0;
   const [tab, setTab] = useState<keyof typeof TAB_NAMES>('move');
   return (
     <>
-      <View style={styles.controls}>
+      <View style={!isTyping && styles.controls}>
         <Controls {...props} tab={tab} />
       </View>
       {!isTyping && (

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { solid } from '@/constants/templates/parts';
-import { space } from '@/design';
+import { space, TIGHT_SCALE } from '@/design';
 import type { Editor } from '@/hooks/studio/useEditor';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { clamp } from '@/rules/studio/geometry';
@@ -57,7 +57,7 @@ export function LayerList({ editor: { layers, selected, select } }: { editor: Ed
             style={[styles.row, layer === selected && styles.selected]}
           >
             <Icon name={iconOf(layer)} color={ink} />
-            <Text color={ink} numberOfLines={1} style={styles.name}>
+            <Text color={ink} maxScale={TIGHT_SCALE} numberOfLines={1} style={styles.name}>
               {name}
             </Text>
             {layer.locked && <Icon name="lock-closed" size="sm" color="secondary" />}
