@@ -4,6 +4,7 @@ import {
   Skia,
   StrokeCap,
   type SkCanvas,
+  type SkMaskFilter,
   type SkPaint,
 } from '@shopify/react-native-skia';
 
@@ -115,14 +116,18 @@ export function paintBrushRing(pen: Pen, { x, y }: Point, size: number): void {
   pen.canvas.drawCircle(x, y, size / 2, ink(pen, pen.colors.handle, 1.5));
 }
 
-export function paintCardShadow(pen: Pen): void {
+let shadowBlur: SkMaskFilter | undefined;
+
+/** A mask filter cannot be disposed on a phone, so it is made once and handed to each frame. */
+export const cardShadowBlur = (): SkMaskFilter =>
+  (shadowBlur ??= Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW.blur, true));
+
+export function paintCardShadow(pen: Pen, blur: SkMaskFilter): void {
   'worklet';
   const { origin, scale } = pen.view;
-  const blur = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW.blur, true);
   const paint = ink(pen, pen.colors.scrim);
   paint.setMaskFilter(blur);
   const size = { width: CARD.width * scale, height: CARD.height * scale };
   pen.canvas.drawRect({ x: origin.x, y: origin.y + SHADOW.drop, ...size }, paint);
   paint.setMaskFilter(null);
-  blur.dispose();
 }

@@ -1,4 +1,4 @@
-import { Skia, type SkPicture } from '@shopify/react-native-skia';
+import { Skia, type SkMaskFilter, type SkPicture } from '@shopify/react-native-skia';
 
 import type { Theme } from '@/design';
 import type { Brushing } from '@/rules/studio/brushing';
@@ -42,12 +42,16 @@ function paintMarks(pen: Pen, moment: Moment): void {
 }
 
 /** One frame of the Studio's canvas, which the caller disposes. */
-export function recordStage(moment: Moment, colors: Theme['colors']): SkPicture {
+export function recordStage(
+  moment: Moment,
+  colors: Theme['colors'],
+  shadowBlur: SkMaskFilter,
+): SkPicture {
   'worklet';
   const { items, selectedId, view, hold, brushing } = moment;
   const recorder = Skia.PictureRecorder();
   const pen = { canvas: recorder.beginRecording(), paint: Skia.Paint(), view, colors };
-  paintCardShadow(pen);
+  paintCardShadow(pen, shadowBlur);
   paintScene(pen.canvas, withOutcome(items, outcomeOf(selectedId, hold, brushing)), view);
   paintMarks(pen, moment);
   const picture = recorder.finishRecordingAsPicture();

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import { cardShadowBlur } from '@/canvas/overlay.painter';
 import { recordStage } from '@/canvas/stage.recorder';
 import { useTheme } from '@/design';
 import { viewportOf } from '@/rules/studio/viewport';
@@ -30,6 +31,7 @@ export function useStageDrawing(stage: Stage): string {
   const { colors } = useTheme();
   const [viewId] = useState(nextViewId);
   const shown = useSharedValue<SkPicture | null>(null);
+  const shadowBlur = cardShadowBlur();
 
   useAnimatedReaction(
     () => {
@@ -46,7 +48,7 @@ export function useStageDrawing(stage: Stage): string {
     },
     (moment) => {
       'worklet';
-      show(viewId, shown, recordStage(moment, colors));
+      show(viewId, shown, recordStage(moment, colors, shadowBlur));
     },
   );
 
