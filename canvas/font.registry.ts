@@ -43,7 +43,7 @@ async function locateBundled(file: number): Promise<string> {
 export async function loadFonts(id: FontId, fallbacks: FallbackFont[]): Promise<LoadedFonts> {
   const [typeface] = await Promise.all([
     loadOnce(FONTS[id].family, () => locateBundled(FONTS[id].file)),
-    ...fallbacks.map(({ family, uri }) => loadOnce(family, async () => uri)),
+    ...fallbacks.map(({ family, uri }) => uri && loadOnce(family, async () => uri)),
   ]);
   return { typeface, fallbackFamilies: fallbacks.map(({ family }) => family) };
 }

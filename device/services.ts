@@ -6,6 +6,7 @@ import type { Services } from '@/services';
 import { createBackupFiles } from './backup.files';
 import { contactsSource } from './contacts.source';
 import { asyncStorageRepository } from './data.repository';
+import { systemFallbacks } from './fallback.fonts';
 import { createFileStore } from './file.store';
 import { photoLibrary } from './photo.library';
 import { createPhotoPicker } from './photo.picker';
@@ -21,6 +22,6 @@ export const deviceServices: Omit<Services, 'host'> = {
     read: (uri) => new File(uri).bytes(),
     remove: (uri) => new File(uri).delete(),
   }),
-  fallbackFonts: () => [],
+  fallbackFonts: systemFallbacks,
   backupFiles: createBackupFiles(new Directory(Paths.cache, 'backup')),
 };

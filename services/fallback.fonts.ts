@@ -1,7 +1,8 @@
 export interface FallbackFont {
   family: string;
-  uri: string;
+  /** Left out for a font that the system has. */
+  uri?: string;
 }
 
-/** The fonts a text needs beyond the bundled ones, best first. Phones need none: they have their own. */
+/** The fonts a text needs beyond the bundled ones, best first. */
 export type FallbackFonts = (text: string) => FallbackFont[];
