@@ -11,5 +11,5 @@ export function SortSwitch(props: {
   value: SortOrder;
   onChange(sort: SortOrder): void;
 }) {
-  return <Segmented {...props} options={SORTS} />;
+  return <Segmented {...props} options={SORTS} isInline />;
 }

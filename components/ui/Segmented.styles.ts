@@ -10,7 +10,9 @@ export const useStyles = themedStyles(({ colors }) => ({
     borderRadius: corner.full,
     backgroundColor: colors.well,
   },
-  target: { flexGrow: 1, height: size.target, justifyContent: 'center' },
+  target: { height: size.target, justifyContent: 'center' },
+  // On a phone, unlike in a browser, this widens the group itself to all the room it is offered.
+  spread: { flexGrow: 1 },
   face: {
     height: size.pill,
     alignItems: 'center',

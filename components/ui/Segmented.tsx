@@ -11,9 +11,17 @@ interface SegmentedProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
+  /** Only as wide as its labels, for a line that it shares. */
+  isInline?: boolean;
 }
 
-export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isInline,
+}: SegmentedProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -27,7 +35,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             aria-label={option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isInline && styles.spread]}
           >
             <View
               style={[styles.face, options.length > 3 && styles.snug, isChosen && styles.chosen]}

@@ -3,7 +3,7 @@ import { corner, elevation, size, space, themedStyles } from '@/design';
 export const THUMB = size.dot.md;
 
 export const useStyles = themedStyles(({ colors }) => ({
-  slider: { flexGrow: 1, height: size.target, justifyContent: 'center' },
+  slider: { height: size.target, justifyContent: 'center' },
   track: {
     height: space.xs,
     marginHorizontal: space.xs,

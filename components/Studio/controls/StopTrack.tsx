@@ -26,7 +26,7 @@ interface StopTrackProps extends LiveValue<Fill> {
 /** A gradient with a thumb for each stop. A touch chooses the nearest, and a drag moves it. */
 export function StopTrack({ value: fill, onChange, onSettle, chosen, onChoose }: StopTrackProps) {
   const styles = useStyles();
-  const { row } = useLayout();
+  const { row, stretch } = useLayout();
   const [size, onLayout] = useMeasuredSize();
   const pointsPerPercent = Math.max((size?.width ?? 0) - THUMB, 1) / 100;
   const percentOf = (index: number) => Math.round((fill.stops[index]?.offset ?? 0) * 100);
@@ -59,7 +59,7 @@ export function StopTrack({ value: fill, onChange, onSettle, chosen, onChoose }:
         onPress={() => place(chosen, percentOf(chosen) - NUDGE)}
       />
       <GestureDetector gesture={drag}>
-        <View onLayout={onLayout} style={styles.slider}>
+        <View onLayout={onLayout} style={[styles.slider, stretch]}>
           <Ramp stops={stopsOf(fill)} style={styles.ramp} />
           {size &&
             fill.stops.map(({ color }, index) => (
