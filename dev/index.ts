@@ -4,6 +4,7 @@ import canvasKit from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 
+import { provideAccessibilityFocus } from './accessibility.focus';
 import './phone/phone.css';
 import { matchPhoneSurfaces } from './skia.surfaces';
 import { loadSystemFont } from './system.font';
@@ -14,6 +15,7 @@ async function start() {
     loadSystemFont(),
   ]);
   matchPhoneSurfaces(CanvasKit);
+  provideAccessibilityFocus();
   // Nothing that imports Skia may be evaluated before it has loaded.
   const { Phone } = await import('./phone/Phone');
   registerRootComponent(Phone);

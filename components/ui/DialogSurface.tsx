@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -23,7 +23,10 @@ export function DialogSurface({
   useAnnouncement(title);
   useBackButton(onDismiss);
   useEffect(() => {
-    if (takesFocus) surface.current?.focus();
+    // A view's own `focus` does nothing on a phone.
+    if (takesFocus && surface.current) {
+      AccessibilityInfo.sendAccessibilityEvent(surface.current, 'focus');
+    }
   }, [takesFocus]);
 
   return (
