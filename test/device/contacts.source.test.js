@@ -5,7 +5,12 @@ import { contactsSource } from '@/device/contacts.source';
 
 jest.mock('expo-contacts/legacy');
 
-afterEach(() => jest.restoreAllMocks());
+jest.useFakeTimers();
+
+afterEach(() => {
+  jest.runAllTimers();
+  jest.restoreAllMocks();
+});
 
 test.each([
   [{ granted: true, accessPrivileges: 'all' }, true],
@@ -34,4 +39,16 @@ test("finds an accented name that Android's own matching would miss", async () =
     data: book.filter((contact) => contact.name.toLowerCase().includes(name)),
   }));
   expect(await contactsSource.search('zoe')).toEqual(book);
+});
+
+test("reads Android's address book once for a name being typed, and afresh later", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  getContactsAsync.mockClear().mockResolvedValue({ data: [] });
+  await Promise.all(['J', 'Jo', 'Jor'].map(contactsSource.search));
+  expect(getContactsAsync).toHaveBeenCalledTimes(1);
+
+  const added = [{ id: '1', name: 'Jordan Lee' }];
+  getContactsAsync.mockResolvedValue({ data: added });
+  jest.advanceTimersByTime(10_000);
+  expect(await contactsSource.search('Jor')).toEqual(added);
 });
