@@ -93,6 +93,7 @@ const config: ExpoConfig = {
     ],
     ['./plugins/withMessagesExtension', { icon: './assets/brand/messages-icon.png' }],
     ['./plugins/withDebugOnlyPermissions', permissions('INTERNET', 'SYSTEM_ALERT_WINDOW')],
+    './plugins/withFreshShares',
     // Twice the largest backup, so that restoring one into a full app still fits.
     ['./plugins/withStorageCap', { megabytes: 1000 }],
   ],

@@ -71,6 +71,12 @@ test('the share sheet offers Quipsake for plain text alone', async () => {
   expect(accepted).toEqual([['android.intent.action.SEND', 'text/plain']]);
 });
 
+test('a share that Recents replays is dropped before expo-sharing reads it', () => {
+  expect(readText(sources, 'main/java/app/quipsake/MainActivity.kt')).toMatch(
+    /LAUNCHED_FROM_HISTORY[^}]+intent\.action = \S+ACTION_MAIN[^}]+super\.onCreate/,
+  );
+});
+
 test('storage has room for the largest backup twice over', () => {
   const properties = readText(folder, 'android/gradle.properties');
   const [, megabytes] = /^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(properties);
