@@ -70,3 +70,9 @@ test("Expo's pickers present from the controller that the drawer names", () => {
     'Utilities.extensionViewController = self',
   );
 });
+
+test('a photo is resized into sRGB on iOS', () => {
+  expect(installed('expo-image-manipulator/ios/Transformers/ImageResizeTransformer.swift')).toMatch(
+    /format.preferredRange = .standard\s+let renderer/,
+  );
+});
