@@ -8,6 +8,7 @@ import { LoadingState } from '@/components/ui/ListState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { useTapShield } from '@/contexts/TapShieldContext';
 import { useAddMany } from '@/hooks/useAddMany';
 import { isBlank } from '@/rules/text';
 import { selectReview } from '@/store/review.selectors';
@@ -22,6 +23,7 @@ export function AddManyScreen({ navigation }: ScreenProps<'AddMany'>) {
   const { add, leave } = useAddMany();
   const { stage, source, progress, failure } = useAppSelector(({ review }) => review);
   const count = useAppSelector(selectReview).selected.length;
+  useTapShield(stage);
 
   return (
     <Screen>

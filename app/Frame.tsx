@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { TapShield } from '@/components/ui/TapShield';
 import { HostProvider, useHostState } from '@/contexts/HostContext';
 import { ThemeContext, themeFor } from '@/design';
 import type { HostBridge } from '@/services/host.bridge';
@@ -32,9 +33,11 @@ export function Frame({ host, children }: { host: HostBridge; children: ReactNod
       <SafeAreaProvider>
         <ThemeContext value={themeFor(useColorScheme())}>
           <HostProvider host={host}>
-            <ClearOfBarsAndKeyboard>
-              <ErrorBoundary>{children}</ErrorBoundary>
-            </ClearOfBarsAndKeyboard>
+            <TapShield>
+              <ClearOfBarsAndKeyboard>
+                <ErrorBoundary>{children}</ErrorBoundary>
+              </ClearOfBarsAndKeyboard>
+            </TapShield>
           </HostProvider>
         </ThemeContext>
       </SafeAreaProvider>

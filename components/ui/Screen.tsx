@@ -1,9 +1,12 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
+import { useTapShield } from '@/contexts/TapShieldContext';
+
 import { useStyles } from './Screen.styles';
 
 export function Screen({ children }: { children: ReactNode }) {
+  useTapShield();
   return <View style={useStyles().screen}>{children}</View>;
 }
 

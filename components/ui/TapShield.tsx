@@ -1,0 +1,43 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+
+import { TapShieldContext } from '@/contexts/TapShieldContext';
+
+import { useStyles } from './TapShield.styles';
+
+const DOUBLE_TAP_MS = 300;
+
+/** From the bottom, which stays put while the drawer expands. */
+interface Spot {
+  left: number;
+  bottom: number;
+}
+
+/** Covers the spot last touched for a moment, so that a double tap cannot press what its first half brought up. */
+export function TapShield({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const area = useRef<View>(null);
+  const touched = useRef<Spot>(null);
+  const [covered, setCovered] = useState<Spot | null>(null);
+  const [raise] = useState(() => () => setCovered(touched.current));
+
+  useEffect(() => {
+    if (!covered) return;
+    const timer = setTimeout(() => setCovered(null), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [covered]);
+
+  function noteTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+    area.current?.measure((_x, _y, _width, height, left, top) => {
+      touched.current = { left: pageX - left, bottom: top + height - pageY };
+    });
+    return false;
+  }
+
+  return (
+    <View ref={area} onStartShouldSetResponderCapture={noteTouch} style={styles.area}>
+      <TapShieldContext value={raise}>{children}</TapShieldContext>
+      {covered && <View collapsable={false} style={[styles.shield, covered]} />}
+    </View>
+  );
+}
