@@ -26,7 +26,7 @@ export function HallScreen({ navigation }: ScreenProps<'Hall'>) {
   const sheet = useSheet();
   const find = useFind();
   const hasQuotes = useAppSelector(({ hall }) => hall.quotes.length > 0);
-  const work = useAppSelector(selectUnfinishedWork);
+  const [work = null] = useAppSelector(selectUnfinishedWork);
   const { found } = find;
 
   useEffect(

@@ -24,7 +24,7 @@ const cardScreens = (): typeof import('./cardScreens') => require('./cardScreens
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- fflate builds its tables as it loads.
 const backupScreens = (): typeof import('./backupScreens') => require('./backupScreens');
 
-export function Navigator({ stack: { overHall, open, setTopScreen } }: { stack: Stack }) {
+export function Navigator({ stack: { overHall, open, setTop } }: { stack: Stack }) {
   const { colors, isDark } = useTheme();
   const animation = useReducedMotion() ? 'fade' : 'default';
   useSharedText(open);
@@ -37,7 +37,7 @@ export function Navigator({ stack: { overHall, open, setTopScreen } }: { stack: 
         colors: { ...DefaultTheme.colors, background: colors.background },
       }}
       initialState={{ routes: overHall ? [{ name: 'Hall' }, overHall] : [{ name: 'Hall' }] }}
-      onStateChange={(state) => setTopScreen(state?.routes.at(-1)?.name)}
+      onStateChange={(state) => setTop(state?.routes.at(-1))}
       documentTitle={{ enabled: false }}
     >
       <NativeStack screenOptions={{ headerShown: false, animation }}>

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
-import { today } from '@/rules/days';
 import { blankDraft, draftOf, fieldsOf, readsTheSame } from '@/rules/drafts';
 import { withFill } from '@/rules/paste/filling';
 import { quoteProblems } from '@/rules/validation';
@@ -10,6 +9,8 @@ import { selectQuote } from '@/store/hall.selectors';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
 import type { Draft } from '@/types/draft';
 import type { Routes } from '@/types/routes';
+
+import { useToday } from './useToday';
 
 /** Capture's form. Each change is copied to the store, so that it outlives the screen and the process. */
 export function useQuoteDraft({ editedId, shared }: Routes['Capture']) {
@@ -26,11 +27,21 @@ export function useQuoteDraft({ editedId, shared }: Routes['Capture']) {
   const [isRestored, setIsRestored] = useState(draft === unfinished);
   const hasChanges = !readsTheSame(draft, untouched);
 
+  // A stored draft turns up this late when a failed read is tried again.
+  const [wasKept, setWasKept] = useState(Boolean(unfinished));
+  if (wasKept !== Boolean(unfinished)) {
+    setWasKept(!wasKept);
+    if (unfinished && !hasChanges) {
+      setDraft(unfinished);
+      setIsRestored(true);
+    }
+  }
+
   useEffect(() => {
     dispatch(hasChanges ? draftChanged(draft) : draftDropped(draft.quoteId));
   }, [dispatch, draft, hasChanges]);
 
-  const currentDay = today();
+  const currentDay = useToday();
   const fields = fieldsOf(draft, currentDay);
   // A quote dated before a flight west may be ahead of the local calendar, and stays editable.
   const latestDay = edited && edited.saidOn > currentDay ? edited.saidOn : currentDay;
@@ -44,7 +55,7 @@ export function useQuoteDraft({ editedId, shared }: Routes['Capture']) {
     change: (change: Partial<Draft>) => setDraft((current) => ({ ...current, ...change })),
     discard: () => dispatch(draftDropped(draft.quoteId)),
     clear: () => {
-      setDraft(untouched);
+      setDraft({ ...untouched, quoteId: draft.quoteId });
       setIsRestored(false);
     },
   };

@@ -16,6 +16,14 @@ const WORK_ON_SCREEN: Record<string, string> = {
   Restore: 'restoring',
 } satisfies Partial<Record<keyof Routes, string>>;
 
+interface Route {
+  name: string;
+  params?: object;
+}
+
+const editedIn = ({ params }: Route) => (params && 'editedId' in params ? params.editedId : null);
+const isSameForm = (a: Route, b: Route) => a.name === b.name && editedIn(a) === editedIn(b);
+
 /** The navigator as seen from outside it: where it starts, and what was left unfinished in it. */
 export function useStack() {
   const host = useHost();
@@ -24,7 +32,7 @@ export function useStack() {
   const work = useAppSelector(selectUnfinishedWork);
   const first = usePlace().arrival.list ? ADD_MANY : undefined;
   const [start, setStart] = useState({ serial: 0, overHall: first });
-  const [topScreen, setTopScreen] = useState<string | undefined>(first?.name);
+  const [top, setTop] = useState<Route | undefined>(first);
 
   const expand = () => void host.requestExpand();
 
@@ -33,22 +41,21 @@ export function useStack() {
     dialog?.answer(null);
     sheet.remove();
     setStart(({ serial }) => ({ serial: serial + 1, overHall }));
-    setTopScreen(overHall?.name);
+    setTop(overHall);
     expand();
   }
 
   function findUnfinished() {
-    const onScreen = topScreen && WORK_ON_SCREEN[topScreen];
+    const onScreen =
+      top &&
+      (WORK_ON_SCREEN[top.name] ??
+        work.find(({ destination }) => isSameForm(destination, top))?.description);
     if (onScreen) return { description: onScreen, resume: expand };
-    if (!work) return null;
-    const { description, destination } = work;
-    return {
-      description,
-      resume: destination.name === topScreen ? expand : () => open(destination),
-    };
+    const [next] = work;
+    return next ? { description: next.description, resume: () => open(next.destination) } : null;
   }
 
-  return { ...start, open, setTopScreen, unfinished: findUnfinished() };
+  return { ...start, open, setTop, unfinished: findUnfinished() };
 }
 
 export type Stack = ReturnType<typeof useStack>;

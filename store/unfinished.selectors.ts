@@ -1,38 +1,36 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import { ADD_MANY, type Destination } from '@/types/routes';
 
+import { selectDraft } from './drafts.slice';
+import { createSelector } from './hall.selectors';
 import { selectHasList } from './review.slice';
-import type { RootState } from './store.types';
 
-export interface UnfinishedWork {
+interface UnfinishedWork {
   /** Follows the word "Continue". */
   description: string;
   destination: Destination;
 }
 
+/** In the order it is offered. A new quote is last, because "Save quote" also brings it back. */
 export const selectUnfinishedWork = createSelector(
   [
-    (state: RootState) => state.drafts.value.at(-1)?.quoteId,
-    (state: RootState) => state.drafts.value.at(-1)?.isEdit,
-    (state: RootState) => state.studioDraft.value?.sourceId,
+    (state) => state.drafts.value.findLast(({ isEdit }) => isEdit)?.quoteId,
     selectHasList,
+    (state) => state.studioDraft.value?.sourceId,
+    (state) => selectDraft(state) !== undefined,
   ],
-  (quoteId, isEdit, studioSourceId, hasList): UnfinishedWork | null => {
-    // Ahead of a new quote, which "Save quote" also brings back.
-    if (hasList && !isEdit) {
-      return { description: 'your list', destination: ADD_MANY };
-    }
-    if (studioSourceId !== undefined && !isEdit) {
-      const params = { templateId: studioSourceId ?? undefined };
-      return { description: 'your template', destination: { name: 'Studio', params } };
-    }
-    if (!quoteId) return null;
-    return isEdit
-      ? {
-          description: 'your edit',
-          destination: { name: 'Capture', params: { editedId: quoteId } },
-        }
-      : { description: 'your quote', destination: { name: 'Capture', params: {} } };
+  (editedId, hasList, studioSourceId, hasNewQuote) => {
+    const work: UnfinishedWork[] = [];
+    const offer = (description: string, destination: Destination) =>
+      work.push({ description, destination });
+
+    if (editedId) offer('your edit', { name: 'Capture', params: { editedId } });
+    if (hasList) offer('your list', ADD_MANY);
+    if (studioSourceId !== undefined)
+      offer('your template', {
+        name: 'Studio',
+        params: { templateId: studioSourceId ?? undefined },
+      });
+    if (hasNewQuote) offer('your quote', { name: 'Capture', params: {} });
+    return work;
   },
 );

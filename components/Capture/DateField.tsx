@@ -1,12 +1,14 @@
 import { DayPicker } from '@/components/DayPicker/DayPicker';
 import { useSheet } from '@/contexts/SheetContext';
-import { formatRecentDay, today } from '@/rules/days';
+import { useToday } from '@/hooks/useToday';
+import { formatRecentDay } from '@/rules/days';
 import type { Day } from '@/types/quote';
 
 import { ChoiceField } from './ChoiceField';
 
 export function DateField({ day, onChange }: { day: Day; onChange(day: Day): void }) {
   const sheet = useSheet();
+  const today = useToday();
 
   function choose(chosen: Day) {
     sheet.close();
@@ -17,11 +19,11 @@ export function DateField({ day, onChange }: { day: Day; onChange(day: Day): voi
     <ChoiceField
       label="Date"
       icon="calendar-outline"
-      value={formatRecentDay(day, today())}
+      value={formatRecentDay(day, today)}
       onPress={() =>
         sheet.open(
           'When was it said?',
-          <DayPicker chosen={day} currentDay={today()} onChoose={choose} />,
+          <DayPicker chosen={day} currentDay={today} onChoose={choose} />,
         )
       }
     />
