@@ -29,7 +29,9 @@ export function useHallActions() {
 
   async function rename(hall: HallChoice) {
     const answer = await askName('Rename hall', 'Rename', hall.label);
-    if (answer) await dispatch(updateHall(hall.id, { name: answer.name }));
+    // A label such as "This chat" is true only from here, so it must not be kept as a name.
+    if (answer && answer.name !== hall.label)
+      await dispatch(updateHall(hall.id, { name: answer.name }));
   }
 
   async function bringHere(hall: HallChoice) {
@@ -42,7 +44,11 @@ export function useHallActions() {
     });
     if (!isConfirmed) return;
     const done = await dispatch(bringOver(hall.id));
-    toast.success(`Added ${counted(done.added, 'quote')}`);
+    toast.success(
+      done.added > 0
+        ? `Added ${counted(done.added, 'quote')}`
+        : `Updated ${counted(done.updated, 'quote')}`,
+    );
   }
 
   async function remove(hall: HallChoice) {

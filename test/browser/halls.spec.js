@@ -114,3 +114,13 @@ test('several pasted messages go to the hall that Capture was saving to', async 
   await expect(app.drawer.getByRole('heading', { name: 'Book club' })).toBeVisible();
   await expect(app.rows).toHaveCount(2);
 });
+
+test('a label that Rename offered does not become the name unless changed', async ({ app }) => {
+  await app.store([{ text: 'Hi' }]);
+  await app.open();
+  await app.tap('See all 1', 'Menu', 'Halls', 'More for This chat', 'Rename');
+  await app.field('Hall name').press('Enter');
+  await app.flip('chat', 'family');
+  await app.tap('Expand drawer', 'Menu', 'Halls');
+  await expect(app.button('More for Sam')).toBeVisible();
+});
