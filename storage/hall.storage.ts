@@ -14,7 +14,7 @@ import type { Enqueue } from './task.queue';
 
 /** The way to every hall. Only the one on screen stays in memory; others are read for each task. */
 export class HallStorage {
-  private onScreen: { id: string; known?: Partial<HallDetails>; loaded?: StoredHall } | undefined;
+  private onScreen: { id: string; known: Partial<HallDetails>; loaded?: StoredHall } | undefined;
 
   constructor(
     private readonly repository: Repository,
@@ -26,30 +26,31 @@ export class HallStorage {
     return this.enqueue(() => this.readRecord(hallId));
   }
 
-  /** Reads a hall, notes what the host knows of it, and keeps it in memory. */
-  open(hallId: string, known?: Partial<HallDetails>): Promise<HallContents> {
+  /** Keeps this hall in memory from its next read on, with what the host knows of it. */
+  putOnScreen(hallId: string, known: Partial<HallDetails>): void {
     void this.enqueue(async () => {
-      if (this.onScreen?.id !== hallId) this.onScreen = { id: hallId, known };
+      this.onScreen = { id: hallId, known };
     });
-    return this.change(hallId, (hall) => hall.contents());
   }
 
   read(hallId: string): Promise<HallContents> {
     return this.enqueue(async () => (await this.load(hallId)).contents());
   }
 
-  /** Resolves when `work` has committed. The summary follows, and is rebuilt later if that fails. */
   change<Result>(
     hallId: string,
     work: (hall: StoredHall) => Result | Promise<Result>,
   ): Promise<Result> {
-    let hall: StoredHall | undefined;
-    const result = this.enqueue(async () => {
-      hall = await this.load(hallId);
-      return work(hall);
+    return this.commit(async (load) => work(await load(hallId)));
+  }
+
+  /** One task, so that no change falls between the copy and the removal. The copy is first. */
+  move(quoteId: string, fromId: string, toId: string): Promise<void> {
+    return this.commit(async (load) => {
+      const source = await load(fromId);
+      await (await load(toId)).merge([source.quote(quoteId)]);
+      await source.removeQuote(quoteId);
     });
-    this.enqueue(async () => hall?.tidy()).catch(() => {});
-    return result;
   }
 
   list(): Promise<SummarizedHall[]> {
@@ -77,6 +78,20 @@ export class HallStorage {
         if (key.startsWith(KEYS.hallPrefix(hallId))) await this.repository.remove(key);
       }
     });
+  }
+
+  /** Resolves when `work` has committed. The summaries follow, and are rebuilt later if that fails. */
+  private commit<Result>(work: (load: HallStorage['load']) => Promise<Result>): Promise<Result> {
+    const loaded: StoredHall[] = [];
+    const result = this.enqueue(() =>
+      work(async (hallId) => {
+        const hall = await this.load(hallId);
+        loaded.push(hall);
+        return hall;
+      }),
+    );
+    void this.enqueue(() => Promise.allSettled(loaded.map((hall) => hall.tidy())));
+    return result;
   }
 
   private async load(hallId: string) {

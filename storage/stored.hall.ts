@@ -84,9 +84,11 @@ export class StoredHall {
     });
   }
 
-  editQuote(quoteId: string, fields: QuoteFields): Promise<Quote> {
+  async editQuote(quoteId: string, fields: QuoteFields): Promise<Quote> {
     const quote = this.quote(quoteId);
-    // Merging trusts `updatedAt`, so it rises even if the clock was put back.
+    // Merging trusts `updatedAt`, so it rises only on a change, and even if the clock was put back.
+    if (readsTheSame(quote, fields) && quote.speakerContactId === fields.speakerContactId)
+      return quote;
     return this.put({ ...quote, ...fields, updatedAt: Math.max(Date.now(), quote.updatedAt + 1) });
   }
 

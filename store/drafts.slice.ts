@@ -4,7 +4,7 @@ import { readsTheSame } from '@/rules/drafts';
 import type { Draft } from '@/types/draft';
 import type { Quote } from '@/types/quote';
 
-import { hallRead } from './hall.slice';
+import { hallRead, quoteRemoved } from './hall.slice';
 
 /** At most one new quote, and an edit for any saved one. The latest is last. */
 export interface DraftsState {
@@ -41,6 +41,9 @@ export const draftsSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(hallRead, (state, { payload }) =>
       dropWhere(state, (draft) => isSpent(draft, payload.quotes)),
+    );
+    builder.addCase(quoteRemoved, (state, { payload }) =>
+      dropWhere(state, ({ quoteId }) => quoteId === payload),
     );
   },
   selectors: {

@@ -15,9 +15,9 @@ export const afterNextPaint = () =>
 /** Shows what storage now holds of this hall. Never rejects: a failure becomes the hall's state. */
 export const readHall =
   (): Thunk =>
-  async (dispatch, _, { storage, hallId, knownOfHall }) => {
+  async (dispatch, _, { storage, hallId }) => {
     try {
-      dispatch(hallRead(await storage.halls.open(hallId, knownOfHall)));
+      dispatch(hallRead(await storage.halls.change(hallId, (hall) => hall.contents())));
     } catch (error) {
       dispatch(hallUnreadable(explainUnread(error)));
     }

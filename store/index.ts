@@ -25,7 +25,7 @@ export function createHallStore(hallId: string, services: Services, storage: Sto
   const persistence = createPersistence(
     (action: UnknownAction): void => void store.dispatch(action),
   );
-  const extraArgument: ThunkContext = { hallId, knownOfHall, services, storage, persistence };
+  const extraArgument: ThunkContext = { hallId, services, storage, persistence };
 
   const store = configureStore({
     reducer: combineReducers({
@@ -50,6 +50,7 @@ export function createHallStore(hallId: string, services: Services, storage: Sto
     flush: () => persistor.flush(),
     /** Settings and drafts queue ahead of the quotes, so they are in once the hall is. */
     start(): Promise<void> {
+      storage.halls.putOnScreen(hallId, knownOfHall);
       const opened = store.dispatch(openHall());
       persistor.persist();
       return opened;

@@ -12,7 +12,7 @@ import {
   reactionBegun,
   reactionEnded,
 } from './hall.slice';
-import { readHall } from './hall.thunks';
+import { retryReading } from './hall.thunks';
 import type { Thunk } from './store.types';
 
 /** Saves a draft as a new quote, in this hall or in `targetId`. */
@@ -24,7 +24,7 @@ export const addQuote =
     if (targetId !== hallId) return quote;
 
     if (getState().hall.status === 'ready') dispatch(quoteSaved(quote));
-    else await dispatch(readHall());
+    else await dispatch(retryReading());
     dispatch(quoteHighlighted(quote.id));
     return quote;
   };
@@ -42,17 +42,14 @@ export const deleteQuote =
   (quoteId: string): Thunk =>
   async (dispatch, _, { storage, hallId }) => {
     await storage.halls.change(hallId, (hall) => hall.removeQuote(quoteId));
-    dispatch(draftDropped(quoteId));
     dispatch(quoteRemoved(quoteId));
   };
 
-/** Copies first, so an interruption leaves the quote in both halls rather than in neither. */
 export const moveQuote =
   (quoteId: string, targetId: string): Thunk =>
   async (dispatch, _, { storage, hallId }) => {
-    const quote = await storage.halls.change(hallId, (hall) => hall.quote(quoteId));
-    await storage.halls.change(targetId, (hall) => hall.merge([quote]));
-    await dispatch(deleteQuote(quoteId));
+    await storage.halls.move(quoteId, hallId, targetId);
+    dispatch(quoteRemoved(quoteId));
   };
 
 export const toggleReaction =

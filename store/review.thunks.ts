@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 
 import { today } from '@/rules/days';
@@ -6,7 +7,7 @@ import { phoneContext } from '@/rules/paste/context';
 import { readPaste } from '@/rules/paste/readPaste';
 import { newRow, quotesOf } from '@/rules/paste/review';
 
-import { afterNextPaint, mergeQuotes, readHall } from './hall.thunks';
+import { afterNextPaint, mergeQuotes, retryReading } from './hall.thunks';
 import { selectReview } from './review.selectors';
 import { addingAdvanced, listDropped, listFailed, listRead, readingBegun } from './review.slice';
 import type { Thunk } from './store.types';
@@ -33,22 +34,25 @@ export const reviewList =
 export const addSelectedRows =
   (): Thunk<number | null> =>
   async (dispatch, getState, { hallId }) => {
+    // Adding goes on without its screen, so another list may have taken this one's place.
+    const { rows } = getState().review;
+    const report = (news: UnknownAction) => getState().review.rows === rows && dispatch(news);
     try {
       // Repeats cannot be told until the hall has been read.
-      if (getState().hall.status !== 'ready') await dispatch(readHall());
+      if (getState().hall.status !== 'ready') await dispatch(retryReading());
       const { failure } = getState().hall;
       if (failure) throw new Refusal(`Couldn't open this hall. ${failure}`);
 
       const { selected } = selectReview(getState());
-      const advance = (done: number, total: number) => dispatch(addingAdvanced({ done, total }));
+      const advance = (done: number, total: number) => report(addingAdvanced({ done, total }));
       advance(0, selected.length);
       await afterNextPaint();
       const quotes = quotesOf(selected, hallId, today(), Date.now());
       const { added } = await dispatch(mergeQuotes(quotes, advance));
-      dispatch(listDropped());
+      report(listDropped());
       return added;
     } catch (error) {
-      dispatch(
+      report(
         listFailed(explain(error, "Couldn't add them all. Try again: none will be added twice.")),
       );
       return null;

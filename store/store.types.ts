@@ -2,7 +2,6 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 
 import type { Services } from '@/services';
 import type { Storage } from '@/storage';
-import type { HallDetails } from '@/types/hall';
 
 import type { DraftsState } from './drafts.slice';
 import type { FaultsState } from './faults.slice';
@@ -26,8 +25,6 @@ export interface RootState {
 export interface ThunkContext {
   /** Fixed for the life of the store, so a late write can never land in the next chat. */
   hallId: string;
-  /** What the host says of the hall, when it is the open chat's own. */
-  knownOfHall: Partial<HallDetails>;
   services: Services;
   storage: Storage;
   persistence: Persistence;

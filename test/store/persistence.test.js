@@ -40,12 +40,15 @@ describe('settings', () => {
     expect(app.getState().faults.settings).toBe('unsaved');
   });
 
-  it('come back on Retry', async () => {
-    failSettingsRead();
+  it.each([
+    ['on Retry', retryReading()],
+    ['when a save shows that storage works again', addQuote('id', fields('Hi'), 'chat-a')],
+  ])('come back %s', async (_, recovery) => {
+    repository.failsWhen = (method) => method === 'read';
     const app = await runOnce();
     expect(app.getState().faults.settings).toBe('unread');
     repository.failsWhen = () => false;
-    await app.dispatch(retryReading());
+    await app.dispatch(recovery);
     expect(selectSettings(app.getState()).citationStyle).toBe('quotes');
     expect(app.getState().faults.settings).toBeUndefined();
   });

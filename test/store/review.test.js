@@ -1,6 +1,13 @@
 import { withAllChosen } from '@/rules/paste/review';
 import { selectReview } from '@/store/review.selectors';
-import { allChosen, orderSwapped, rowsChanged, rowsJoined, rowSplit } from '@/store/review.slice';
+import {
+  allChosen,
+  orderSwapped,
+  rowsChanged,
+  rowsJoined,
+  rowSplit,
+  sourceChanged,
+} from '@/store/review.slice';
 import { addSelectedRows, reviewList } from '@/store/review.thunks';
 
 import { MemoryRepository } from '../doubles/memory.repository';
@@ -35,6 +42,14 @@ test('adds the rows in steps, the last one as the newest', async () => {
   expect(await app.dispatch(addSelectedRows())).toBe(500);
   expect(steps.size).toBeGreaterThan(3);
   expect(app.getState().hall.quotes.map(({ text }) => text)).toEqual([...TEXTS].reverse());
+});
+
+test('a list begun while another is being added is kept', async () => {
+  const app = await reviewing(LIST);
+  const adding = app.dispatch(addSelectedRows());
+  app.dispatch(sourceChanged('The next list'));
+  expect(await adding).toBe(500);
+  expect(app.getState().review).toMatchObject({ stage: 'source', source: 'The next list' });
 });
 
 test('an import that failed part of the way adds only the rest when retried', async () => {
