@@ -36,9 +36,10 @@ export function useStudioVisit(templateId: string | undefined) {
   const [sourceId, setSourceId] = useState(templateId ?? null);
   const [freshId] = useState(() => randomUUID());
   const [visit, setVisit] = useState<Visit>();
-  const draft = useAppSelector(({ studioDraft: { value } }) =>
-    value?.newId === visit?.newId ? null : value,
-  );
+  const draft = useAppSelector(({ studioDraft: { value } }) => {
+    const isOwn = value?.newId === visit?.newId;
+    return isOwn ? null : value;
+  });
   // An earlier visit's draft turns up this late when a failed read is tried again.
   if (visit && draft) setVisit(undefined);
 

@@ -1,21 +1,12 @@
+import { watchRenders } from './renders';
 import { expect, test } from './studio';
-
-/** React reports each commit to this hook, in a production build too. */
-function countCommits() {
-  window.commits = 0;
-  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-    supportsFiber: true,
-    inject: () => 1,
-    onCommitFiberRoot: () => (window.commits += 1),
-  };
-}
 
 test('a drag, resize, turn or stroke renders nothing until release, and is one step', async ({
   app,
   studio,
   page,
 }) => {
-  await page.addInitScript(countCommits);
+  await page.addInitScript(watchRenders);
   await studio.openBlank();
   await studio.pick(await studio.makeImage(['#0f0']));
   await app.tap('Shape', 'Rectangle');
