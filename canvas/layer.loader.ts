@@ -41,7 +41,5 @@ export async function loadLayer(
 
 /** A picture recorded from the layer keeps the photo's pixels until it is disposed too. */
 export function unloadLayer(loaded: LoadedLayer): void {
-  if (loaded.kind !== 'image') return;
-  loaded.photo?.original.dispose();
-  loaded.photo?.flattened?.dispose();
+  if (loaded.kind === 'image') loaded.photo?.image.dispose();
 }

@@ -11,12 +11,29 @@ export type PhotoCopy = keyof typeof PHOTO_EDGE;
 
 /** The owner disposes both images. */
 export interface Photo {
-  original: SkImage;
-  /** The original with earlier strokes already applied; see `flattenPhoto`. */
-  flattened?: SkImage;
+  image: SkImage;
+  /** What the restore brush paints back, once `image` has earlier strokes flattened into it. */
+  original?: SkImage;
   /** Applied each time the photo is drawn. */
   strokes: readonly Stroke[];
 }
+
+/** Null when the file is missing or unreadable. The caller disposes it. */
+export async function loadImage(
+  assetPath: string,
+  documents: FileStore,
+  copy: PhotoCopy,
+): Promise<SkImage | null> {
+  const bytes = await documents.read(copy === 'full' ? assetPath : previewPathOf(assetPath));
+  if (!bytes) return null;
+  const data = Skia.Data.fromBytes(bytes);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  return image;
+}
+
+export const loadStrokes = async (maskPath: string | null, documents: FileStore) =>
+  maskPath ? readMask(documents, maskPath) : [];
 
 /** Null when the photo is missing or unreadable, or its mask is: what was erased stays hidden. */
 export async function loadPhoto(
@@ -24,13 +41,8 @@ export async function loadPhoto(
   documents: FileStore,
   copy: PhotoCopy,
 ): Promise<Photo | null> {
-  const [bytes, strokes] = await Promise.all([
-    documents.read(copy === 'full' ? assetPath : previewPathOf(assetPath)),
-    eraseMaskPath ? readMask(documents, eraseMaskPath) : [],
-  ]);
-  if (!bytes || !strokes) return null;
-  const data = Skia.Data.fromBytes(bytes);
-  const original = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  return original && { original, strokes };
+  const strokes = await loadStrokes(eraseMaskPath, documents);
+  if (!strokes) return null;
+  const image = await loadImage(assetPath, documents, copy);
+  return image && { image, strokes };
 }

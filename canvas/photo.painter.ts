@@ -9,9 +9,9 @@ import type { Photo } from './photo.loader';
 /** In the layer's coordinates. */
 export function paintPhoto(canvas: SkCanvas, layer: ImageLayer, photo: Photo): void {
   'worklet';
-  const { original, flattened, strokes } = photo;
-  const place = placePhoto(layer, original.width() / original.height());
-  const scale = place.width / original.width();
+  const { image, original, strokes } = photo;
+  const place = placePhoto(layer, image.width() / image.height());
+  const scale = place.width / image.width();
   const paint = Skia.Paint();
   paint.setAlphaf(layer.opacity);
 
@@ -25,15 +25,8 @@ export function paintPhoto(canvas: SkCanvas, layer: ImageLayer, photo: Photo): v
   }
   canvas.translate(place.x, place.y);
   canvas.scale(scale, scale);
-  canvas.drawImageOptions(
-    flattened ?? original,
-    0,
-    0,
-    FilterMode.Linear,
-    MipmapMode.Nearest,
-    paint,
-  );
-  for (const stroke of strokes) paintStroke(canvas, original, stroke);
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint);
+  for (const stroke of strokes) paintStroke(canvas, original ?? image, stroke);
   canvas.restoreToCount(restorePoint);
   paint.dispose();
 }

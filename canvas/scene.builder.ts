@@ -6,7 +6,7 @@ import type { ImageLayer, Layer } from '@/types/template';
 import { loadLayer, type CardSources } from './layer.loader';
 import { recordLayer, type RecordedLayer } from './layer.recorder';
 import { flattenPhoto } from './mask.painter';
-import { loadPhoto, type Photo } from './photo.loader';
+import { loadImage, loadStrokes, type Photo } from './photo.loader';
 
 /** A layer ready for the live canvas. A photo that is missing has neither part. */
 export interface SceneItem {
@@ -23,10 +23,12 @@ export interface SkiaResource {
 /** `retired` is no longer used by the builder, and is the receiver's to dispose. */
 type Deliver = (items: SceneItem[], retired: SkiaResource[]) => void;
 
-const resourcesOf = (items: readonly SceneItem[]): SkiaResource[] =>
-  items
-    .flatMap(({ recorded, photo }) => [recorded?.picture, photo?.original, photo?.flattened])
-    .filter((resource) => resource !== undefined);
+const resourcesOf = (items: readonly SceneItem[]): Set<SkiaResource> =>
+  new Set(
+    items
+      .flatMap(({ recorded, photo }) => [recorded?.picture, photo?.image, photo?.original])
+      .filter((resource) => resource !== undefined),
+  );
 
 const lookOf = (layer: Layer) =>
   JSON.stringify({ ...layer, x: 0, y: 0, z: 0, rotation: 0, locked: false });
@@ -44,8 +46,11 @@ export class SceneBuilder {
     private readonly deliver: Deliver,
   ) {}
 
-  /** Null when a later call has overtaken this one. Building no layers retires everything. */
-  build(layers: readonly Layer[]): Promise<SceneItem[] | null> {
+  /**
+   * Null when a later call has overtaken this one. Building no layers retires everything.
+   * Only the photo under the restore brush, `restoredId`, keeps its original in memory.
+   */
+  build(layers: readonly Layer[], restoredId?: string): Promise<SceneItem[] | null> {
     this.wanted = layers;
     return this.enqueue(async () => {
       if (layers !== this.wanted) return null;
@@ -53,40 +58,52 @@ export class SceneBuilder {
       for (const layer of layers) {
         const known = this.items.find((item) => item.layer.id === layer.id);
         // One layer that cannot be drawn is reported as missing, and the rest can still be edited.
-        items.push(await this.prepare(layer, known).catch(() => ({ layer })));
+        items.push(await this.prepare(layer, known, restoredId).catch(() => ({ layer })));
       }
-      const kept = new Set(resourcesOf(items));
-      const retired = resourcesOf(this.items).filter((resource) => !kept.has(resource));
+      const kept = resourcesOf(items);
+      const retired = [...resourcesOf(this.items)].filter((resource) => !kept.has(resource));
       this.items = items;
       this.deliver(items, retired);
       return items;
     });
   }
 
-  private async prepare(layer: Layer, known?: SceneItem): Promise<SceneItem> {
-    if (known?.layer === layer) return known;
-    if (layer.kind === 'image') return { layer, photo: await this.preparePhoto(layer, known) };
+  private async prepare(layer: Layer, known?: SceneItem, restoredId?: string): Promise<SceneItem> {
+    if (known?.layer === layer && !known.photo) return known;
+    if (layer.kind === 'image') {
+      return { layer, photo: await this.preparePhoto(layer, layer.id === restoredId, known) };
+    }
     if (known?.recorded && lookOf(known.layer) === lookOf(layer)) return { ...known, layer };
     const loaded = await loadLayer(layer, this.quote, this.sources, 'preview');
     return { layer, recorded: recordLayer(loaded) };
   }
 
   /** A new stroke is applied to the pixels in hand, so it costs the same however many came before. */
-  private async preparePhoto(layer: ImageLayer, known?: SceneItem): Promise<Photo | undefined> {
+  private async preparePhoto(
+    layer: ImageLayer,
+    isRestored: boolean,
+    known?: SceneItem,
+  ): Promise<Photo | undefined> {
     const before = known?.photo && known.layer.kind === 'image' ? known.layer : undefined;
     const inHand = before?.assetPath === layer.assetPath ? before.eraseMaskPath : undefined;
     const { base, strokes: added } = this.masks.trace(layer.eraseMaskPath, inHand);
-    const load = (eraseMaskPath: string | null) =>
-      loadPhoto({ ...layer, eraseMaskPath }, this.sources.documents, 'preview');
-    const photo = base === inHand ? known?.photo : await load(base);
-    if (!photo) return undefined;
-    const strokes = [...photo.strokes, ...added];
-    if (strokes.length === 0) return photo;
+    const { documents } = this.sources;
+    const flattened = base === inHand ? known?.photo?.image : undefined;
+    const earlier = flattened ? [] : await loadStrokes(base, documents);
+    if (!earlier) return undefined;
+    const strokes = [...earlier, ...added];
 
-    // From now on only the restore brush needs the original, and a fresh one is in no cache.
-    const spare = photo.flattened ? photo : ((await load(null).catch(() => null)) ?? photo);
-    const flattened = flattenPhoto({ ...photo, strokes });
-    if (photo !== spare && photo !== known?.photo) photo.original.dispose();
-    return { original: spare.original, flattened, strokes: [] };
+    const held = inHand === undefined ? undefined : known?.photo?.original;
+    const needsOriginal = !flattened || isRestored || added.some(({ mode }) => mode === 'restore');
+    const loaded =
+      needsOriginal && !held ? await loadImage(layer.assetPath, documents, 'preview') : null;
+    const original = loaded ?? held;
+    const start = flattened ?? original;
+    if (!start) return undefined;
+
+    const image = strokes.length > 0 ? flattenPhoto({ image: start, original, strokes }) : start;
+    if (isRestored) return { image, original, strokes: [] };
+    if (loaded !== image) loaded?.dispose();
+    return { image, strokes: [] };
   }
 }

@@ -1,12 +1,13 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 
 import { CARD } from '@/constants/card';
+import { placePhoto } from '@/rules/photoPlacement';
 import type { Outcome } from '@/rules/studio/outcome';
 import type { Viewport } from '@/rules/studio/viewport';
 import type { Frame, ImageLayer, TextLayer } from '@/types/template';
 
 import { beginCard, composeLayer, enterFrame } from './layer.composer';
-import { flattenPhoto } from './mask.painter';
+import { outlineStroke } from './mask.painter';
 import type { Photo } from './photo.loader';
 import { paintPhoto } from './photo.painter';
 import type { SceneItem } from './scene.builder';
@@ -22,13 +23,26 @@ function unstretched(layer: TextLayer, recorded: Frame): Frame {
   return { x, y: (layer.h - h) * SHARE_BEFORE[layer.verticalAlign], w, h, rotation: 0 };
 }
 
-/** On the GPU, a stroke would take a screen-sized layer and leave a mask in the cache at each frame. */
+/**
+ * Shows the strokes that are not flattened yet as clips, newest first. Painting them would take a
+ * screen-sized layer, or a new copy of the photo at each frame.
+ */
 function paintBrushedPhoto(canvas: SkCanvas, layer: ImageLayer, photo: Photo): void {
   'worklet';
-  if (photo.strokes.length === 0) return paintPhoto(canvas, layer, photo);
-  const flattened = flattenPhoto(photo);
-  paintPhoto(canvas, layer, { ...photo, flattened, strokes: [] });
-  flattened.dispose();
+  const { image, original, strokes } = photo;
+  const place = placePhoto(layer, image.width() / image.height());
+  for (const stroke of [...strokes].reverse()) {
+    const outline = outlineStroke(stroke, place);
+    if (stroke.mode === 'restore') {
+      canvas.save();
+      canvas.clipPath(outline, ClipOp.Intersect, false);
+      paintPhoto(canvas, layer, { image: original ?? image, strokes: [] });
+      canvas.restore();
+    }
+    canvas.clipPath(outline, ClipOp.Difference, false);
+    outline.dispose();
+  }
+  paintPhoto(canvas, layer, { image, strokes: [] });
 }
 
 function paintItem(canvas: SkCanvas, { layer, recorded, photo }: SceneItem): void {

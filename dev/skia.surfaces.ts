@@ -30,26 +30,15 @@ function screenSurfaces(kit: CanvasKit): CanvasKit['MakeWebGLCanvasSurface'] {
   };
 }
 
-/** A phone's raster surfaces are premultiplied, and CanvasKit's are not. */
+/** Unlike CanvasKit's, a phone's are premultiplied and share their pixels with a snapshot. */
 function rasterSurfaces(kit: CanvasKit): CanvasKit['MakeSurface'] {
   const format = {
     colorType: kit.ColorType.RGBA_8888,
     alphaType: kit.AlphaType.Premul,
     colorSpace: kit.ColorSpace.SRGB,
   };
-  return (width, height) => {
-    const pixels = kit.Malloc(Uint8Array, width * height * 4);
-    pixels.toTypedArray().fill(0);
-    const surface = kit.MakeRasterDirectSurface({ ...format, width, height }, pixels, width * 4);
-    if (!surface) return null;
-
-    const deleteSurface = surface.delete.bind(surface);
-    surface.delete = () => {
-      deleteSurface();
-      kit.Free(pixels);
-    };
-    return surface;
-  };
+  const parent = kit.MakeSurface(1, 1);
+  return (width, height) => parent?.makeSurface({ ...format, width, height }) ?? null;
 }
 
 /** Gives Skia in a browser the surfaces that it has on a phone. */

@@ -5,8 +5,10 @@ import { drawAhead } from '@/canvas/card.exporter';
 import { cardKey, type Card } from '@/canvas/card.renderer';
 import { useServices } from '@/contexts/ServicesContext';
 
-/** Lets the preview be drawn and shown first. */
-const HEAD_START_MS = 250;
+import { TRANSITION_MS } from './useIsInSight';
+
+/** By then the preview has slid in, and the screen under it has let go of its images. */
+const DELAY_MS = TRANSITION_MS + 50;
 
 /** Uses the time that someone spends looking at a card to draw it at full scale. */
 export function useDrawingAhead(card: Card): void {
@@ -18,7 +20,7 @@ export function useDrawingAhead(card: Card): void {
   useEffect(() => {
     if (!isFocused) return;
     let callOff: (() => void) | undefined;
-    const timer = setTimeout(() => (callOff = draw()), HEAD_START_MS);
+    const timer = setTimeout(() => (callOff = draw()), DELAY_MS);
     return () => {
       clearTimeout(timer);
       callOff?.();

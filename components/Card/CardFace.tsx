@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { useIsInSight } from '@/hooks/useIsInSight';
 
 import { useStyles } from './CardFace.styles';
 
@@ -16,9 +17,10 @@ interface CardFaceProps {
 
 export function CardFace({ uri, width, description, hasFailed }: CardFaceProps) {
   const styles = useStyles();
+  const isInSight = useIsInSight();
   return (
     <View style={[styles.face, { width }]}>
-      {uri ? (
+      {uri && isInSight ? (
         // A cache would keep decoded cards in memory, and quotes on disk.
         <Image
           source={{ uri }}

@@ -49,6 +49,8 @@ export function TemplateGrid({
           onLoad={() => setIsLoaded(true)}
           data={templates}
           numColumns={grid.columns}
+          // A tile waiting to be reused would keep its decoded card.
+          maxItemsInRecyclePool={0}
           keyExtractor={({ id }) => id}
           contentContainerStyle={styles.content}
           renderItem={({ item }) => (

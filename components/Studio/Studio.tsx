@@ -29,7 +29,8 @@ export function Studio({ visit, quote, onLeave, onSaved }: StudioProps) {
   const [layout, onLayout] = useStudioLayout();
   const editor = useEditor(visit.resumed ?? visit.baseline);
   const tools = useStudioTools(editor);
-  const { items, flaws } = useScene(editor.layers, quote, visit.masks);
+  const restoredId = tools.brush.mode === 'restore' ? tools.erased?.id : undefined;
+  const { items, flaws } = useScene(editor.layers, quote, visit.masks, restoredId);
   const dropDraft = useStudioDraft(visit, editor);
   const { save, failure } = useStudioSaving(visit, editor.layers, (templateId) => {
     dropDraft();

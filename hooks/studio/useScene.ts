@@ -26,7 +26,12 @@ function swapItems(shown: SharedValue<SceneItem[]>, items: SceneItem[], retired:
 }
 
 /** The layers, kept ready for the UI thread to draw. */
-export function useScene(layers: Layers, quote: QuoteContent, masks: MaskLedger) {
+export function useScene(
+  layers: Layers,
+  quote: QuoteContent,
+  masks: MaskLedger,
+  restoredId?: string,
+) {
   const services = useServices();
   const items = useSharedValue<SceneItem[]>([]);
   const [flaws, setFlaws] = useState<Flaws>({});
@@ -38,12 +43,12 @@ export function useScene(layers: Layers, quote: QuoteContent, masks: MaskLedger)
   );
 
   useEffect(() => {
-    void builder.build(layers).then((built) => {
+    void builder.build(layers, restoredId).then((built) => {
       if (!built) return;
       const found = Object.fromEntries(built.map((item) => [item.layer.id, flawOf(item)]));
       if (!isSame(found, flaws)) setFlaws(found);
     });
-  }, [builder, layers, flaws]);
+  }, [builder, layers, restoredId, flaws]);
 
   useEffect(() => () => void builder.build([]), [builder]);
 

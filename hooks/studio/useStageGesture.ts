@@ -34,7 +34,7 @@ function follow(stage: Stage, fingers: Fingers): void {
 
   const { layer, photo } = items.find((item) => item.layer.id === selectedId) ?? {};
   if (layer?.kind !== 'image' || !photo) return;
-  const aspect = photo.original.width() / photo.original.height();
+  const aspect = photo.image.width() / photo.image.height();
   const brushing = followBrush(stage.brushing.get(), { layer, aspect, brush, room, zoom }, fingers);
   stage.brushing.set(brushing);
   stage.zoom.set(brushing.zoom);

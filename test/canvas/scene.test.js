@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 
 import { makeSurface } from '@/canvas/raster.surface';
 import { SceneBuilder } from '@/canvas/scene.builder';
-import { paintScene } from '@/canvas/scene.painter';
+import { paintScene, withOutcome } from '@/canvas/scene.painter';
 import { recordStage } from '@/canvas/stage.recorder';
 import { PLACEHOLDER_QUOTE as quote } from '@/constants/studio';
 import { boldBulletin } from '@/constants/templates/boldBulletin';
@@ -15,7 +15,7 @@ import { MaskLedger } from '@/storage/mask.ledger';
 import { writePhoto } from '@/storage/photo.files';
 
 import { anyLayer, holds } from '../support/layers';
-import { cardSources, drawPixels, loadSkia, pixelsOf } from '../support/skia';
+import { cardSources, drawPixels, loadSkia, pixelsOf, skiaBytesInUse } from '../support/skia';
 
 beforeAll(loadSkia);
 
@@ -25,7 +25,7 @@ async function start(startLayers = BLANK_LAYERS) {
   const [made, retired] = [new Set(), []];
   const builder = new SceneBuilder(quote, sources, masks, (items, gone) => {
     for (const { recorded, photo } of items) {
-      [recorded?.picture, photo?.original, photo?.flattened]
+      [recorded?.picture, photo?.image, photo?.original]
         .filter(Boolean)
         .forEach((it) => made.add(it));
     }
@@ -49,27 +49,60 @@ async function start(startLayers = BLANK_LAYERS) {
   return { sources, masks, builder, made, retired, brush, layers };
 }
 
+function livePixels(items) {
+  const surface = makeSurface(270, 337);
+  paintScene(surface.getCanvas(), items, { origin: { x: 0, y: 0 }, scale: 0.25 });
+  return pixelsOf(surface.makeImageSnapshot());
+}
+
+const shareUnlike = ({ bytes }, other) =>
+  bytes.filter((level, at) => Math.abs(level - other.bytes[at]) > 100).length / bytes.length;
+
 test('the live canvas shows what the card will', async () => {
   const { sources, masks, builder, brush, layers: plain } = await start(boldBulletin.layers);
   const erased = brush(plain, 'erase', [0.1, 0.1, 0.9, 1]);
   await builder.build(erased);
   const layers = brush(erased, 'restore', [0.1, 0.6, 0.9, 0.6]);
-  const surface = makeSurface(270, 337);
-  paintScene(surface.getCanvas(), await builder.build(layers), {
-    origin: { x: 0, y: 0 },
-    scale: 0.25,
-  });
-  const live = pixelsOf(surface.makeImageSnapshot());
+  const live = livePixels(await builder.build(layers));
 
   await masks.write(layers);
-  const shareUnlike = async (other) => {
-    const { bytes } = await drawPixels({ layers: other, quote }, sources, 270);
-    return (
-      bytes.filter((level, at) => Math.abs(level - live.bytes[at]) > 100).length / bytes.length
-    );
+  const cardOf = (shown) => drawPixels({ layers: shown, quote }, sources, 270);
+  expect(shareUnlike(live, await cardOf(layers))).toBeLessThan(0.001);
+  expect(shareUnlike(live, await cardOf(plain))).toBeGreaterThan(0.01);
+});
+
+test.each(['erase', 'restore'])(
+  'a stroke to %s looks the same before and after release',
+  async (mode) => {
+    const { builder, brush, layers: plain } = await start();
+    const erased = brush(plain, 'erase', [0.1, 0.1, 0.9, 1]);
+    const restoredId = mode === 'restore' ? 'photo' : undefined;
+    const stroke = { mode, diameter: 0.2, points: [0.1, 0.6, 0.9, 0.6] };
+
+    const items = await builder.build(erased, restoredId);
+    const before = livePixels(items);
+    const during = livePixels(withOutcome(items, { layerId: 'photo', stroke }));
+    const after = livePixels(await builder.build(brush(erased, mode, stroke.points), restoredId));
+    expect(shareUnlike(during, after)).toBeLessThan(0.001);
+    expect(shareUnlike(during, before)).toBeGreaterThan(0.01);
+  },
+);
+
+test('an erased photo is held once, and twice only under the restore brush', async () => {
+  const { builder, brush, layers: plain } = await start([BLANK_LAYERS[0]]);
+  const erased = brush(plain, 'erase', [0.1, 0.1, 0.9, 1]);
+  const restored = brush(erased, 'restore', [0.5, 0.5]);
+  const unused = skiaBytesInUse();
+  const copiesAfter = async (...wanted) => {
+    await builder.build(...wanted);
+    return Math.round((skiaBytesInUse() - unused) / (270 * 338 * 4));
   };
-  expect(await shareUnlike(layers)).toBeLessThan(0.001);
-  expect(await shareUnlike(plain)).toBeGreaterThan(0.01);
+  expect(await copiesAfter(restored)).toBe(1);
+  expect(await copiesAfter(restored, 'photo')).toBe(2);
+  expect(await copiesAfter(erased, 'photo')).toBe(2);
+  expect(await copiesAfter(restored)).toBe(1);
+  expect(await copiesAfter(plain, 'photo')).toBe(1);
+  expect(await copiesAfter([])).toBeCloseTo(0);
 });
 
 test('a move records nothing again, and a new color only its own layer', async () => {
