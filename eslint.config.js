@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const { dependencies: peers } = require('./bench/package.json');
+
 // Top to bottom: a folder imports only from those after it.
 const LAYERS = [
   'device',
@@ -210,4 +212,10 @@ module.exports = defineConfig([
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['test/**/*.js', 'bench/**/*.check.js'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['bench/**/*.js'],
+    languageOptions: { globals: { probe: 'readonly', scheduler: 'readonly' } },
+    // The app's install leaves them out.
+    rules: { 'import/no-unresolved': ['error', { ignore: Object.keys(peers) }] },
+  },
 ]);
