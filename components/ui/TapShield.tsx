@@ -17,6 +17,7 @@ interface Spot {
 export function TapShield({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const area = useRef<View>(null);
+  const corner = useRef({ x: 0, y: 0 });
   const touched = useRef<Spot>(null);
   const [covered, setCovered] = useState<Spot | null>(null);
   const [raise] = useState(() => () => setCovered(touched.current));
@@ -27,15 +28,24 @@ export function TapShield({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [covered]);
 
-  function noteTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+  function findCorner() {
     area.current?.measure((_x, _y, _width, height, left, top) => {
-      touched.current = { left: pageX - left, bottom: top + height - pageY };
+      corner.current = { x: left, y: top + height };
     });
+  }
+
+  function noteTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+    touched.current = { left: pageX - corner.current.x, bottom: corner.current.y - pageY };
     return false;
   }
 
   return (
-    <View ref={area} onStartShouldSetResponderCapture={noteTouch} style={styles.area}>
+    <View
+      ref={area}
+      onLayout={findCorner}
+      onStartShouldSetResponderCapture={noteTouch}
+      style={styles.area}
+    >
       <TapShieldContext value={raise}>{children}</TapShieldContext>
       {covered && <View collapsable={false} style={[styles.shield, covered]} />}
     </View>
