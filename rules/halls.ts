@@ -32,7 +32,8 @@ export function hallLabel(
 ): string {
   if (name) return name;
   if (id === conversationId) return 'This chat';
-  if (id === FIRST_HALL_ID) return DEFAULT_HALL_TITLE;
+  // In a chat, that title is the chat's own hall's.
+  if (id === FIRST_HALL_ID && conversationId === null) return DEFAULT_HALL_TITLE;
   return summary?.speakers.join(', ') || 'Unnamed hall';
 }
 

@@ -124,3 +124,12 @@ test('a label that Rename offered does not become the name unless changed', asyn
   await app.tap('Expand drawer', 'Menu', 'Halls');
   await expect(app.button('More for Sam')).toBeVisible();
 });
+
+test("in a chat, the hall begun with no conversation does not pass for the chat's own", async ({
+  app,
+}) => {
+  await app.store([{ text: 'Hi' }], 'first-hall');
+  await app.open();
+  await app.tap('Expand drawer', 'Menu', 'Halls', 'More for Sam', 'Open', 'Collapse drawer');
+  await expect(app.drawer.getByRole('heading')).toHaveText('Sam');
+});
