@@ -9,6 +9,9 @@ export class Quipsake {
     this.drawer = page.getByRole('main', { name: 'Quipsake' });
     this.rows = this.drawer.getByRole('article');
     this.dialog = this.drawer.getByRole('dialog');
+    this.errors = [];
+    page.on('pageerror', (error) => this.errors.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && this.errors.push(message.text()));
   }
 
   async open(switches = {}) {
@@ -97,11 +100,9 @@ export class Quipsake {
 /** Every test also fails on an uncaught error or a console error. */
 export const test = base.extend({
   app: async ({ page }, provide) => {
-    const errors = [];
-    page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-    await provide(new Quipsake(page));
-    expect(errors).toEqual([]);
+    const app = new Quipsake(page);
+    await provide(app);
+    expect(app.errors).toEqual([]);
   },
 });
 

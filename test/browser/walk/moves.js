@@ -1,0 +1,110 @@
+import { aim } from './look';
+
+const SWITCHES = {
+  chat: ['brunch', 'brunch', 'family'],
+  members: ['', '', 'joined'],
+  host: ['', '', '', 'refuse', 'silent', 'unidentified', 'android', 'missing'],
+  contacts: ['', 'granted', 'denied'],
+  photos: ['', 'granted', 'denied'],
+};
+
+const LEADS_ON = /^(Quote|Speaker|List|Save|Add \d+|Menu|Halls|New template|Restore)$/;
+
+const lines = (n) => [
+  ...Array(4).fill(`Line ${n}`),
+  ` Two\nlines 👨‍👩‍👧‍👦 ${n} `,
+  `"Cited ${n}" — Ana, Mar 5, 2024`,
+  `"First ${n}" - Sam\n"Second ${n}" - Noor\n"Third ${n}"`,
+  `القهوة ${n}`,
+  'a'.repeat(501),
+  '',
+];
+const names = (n) => ['Sam', 'sam', 'Jor', `Name ${n}`, `Name ${n}`, 'n'.repeat(61), ''];
+const values = (n) => [`${n % 90}`, '-1', '1e9', '#0a84ff', 'line', '🔥', ''];
+
+function wordsFor(field, n) {
+  if (/^(Quote|List)$/.test(field)) return lines(n);
+  return /Speaker|name/.test(field) ? names(n) : values(n);
+}
+
+/** Everything the walk can do. Each move resolves to its own description. */
+export function createMoves(app, { pick, below }) {
+  const { page } = app;
+  const tries = new Map();
+
+  /** Leans to what it has tried least, so that deep screens are reached, and to finishing work. */
+  function chooseControl({ screen, controls }) {
+    const keyOf = ({ name, isInRow }) =>
+      screen + (isInRow ? name.length > 4 : name.replace(/\d+/g, ''));
+    const weightOf = (control) =>
+      (LEADS_ON.test(control.name) && !control.value && screen !== 'Studio' ? 8e5 : 1e5) /
+      (1 + (tries.get(keyOf(control)) ?? 0));
+    let ticket = below(Math.floor(controls.reduce((sum, each) => sum + weightOf(each), 0)));
+    const control = controls.find((each) => (ticket -= weightOf(each)) < 0);
+    tries.set(keyOf(control), (tries.get(keyOf(control)) ?? 0) + 1);
+    return control;
+  }
+
+  async function drag({ x, y }, across, down) {
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x + across, y + down, { steps: 4 });
+    await page.mouse.up();
+  }
+
+  async function operate(seen, step) {
+    const control = chooseControl(seen);
+    const { role, name, isInRow } = control;
+    const point = await page.evaluate(aim, seen.controls.indexOf(control));
+    if (!point) return `miss ${name}`;
+
+    if (role === 'textbox') {
+      const words = pick(wordsFor(name, step));
+      await page.mouse.click(point.x, point.y);
+      await page.keyboard.press('ControlOrMeta+A');
+      await (words ? page.keyboard.insertText(words) : page.keyboard.press('Delete'));
+      return `type ${JSON.stringify(words.slice(0, 40))} in ${name}`;
+    }
+    const isSwipe = isInRow && below(4) === 0;
+    if (isSwipe || role === 'slider' || role === 'img') {
+      await (isSwipe ? drag(point, -120, 0) : drag(point, below(161) - 80, below(161) - 80));
+      return `drag ${name}`;
+    }
+    if (name === 'Paste') await app.copy(pick(lines(step)));
+    const clickCount = below(5) === 0 ? 2 : 1;
+    await page.mouse.click(point.x, point.y, { clickCount, delay: clickCount === 2 ? 40 : 0 });
+    return `${clickCount === 2 ? 'double tap' : 'tap'} ${name}`;
+  }
+
+  async function flip(name, value) {
+    await page.locator(`select[name=${name}]`).selectOption(value, { force: true });
+    return `set ${name}=${value}`;
+  }
+
+  function flipAny() {
+    const name = pick(['chat', ...Object.keys(SWITCHES)]);
+    return flip(name, pick(SWITCHES[name]));
+  }
+
+  async function restart() {
+    await page.reload();
+    await app.drawer.waitFor();
+    return 'reload';
+  }
+
+  async function share() {
+    await page.locator('.transcript button').nth(below(4)).dispatchEvent('click');
+    return 'share a message';
+  }
+
+  return function move(seen, step) {
+    const { storage, host } = Object.fromEntries(new URL(page.url()).searchParams);
+    const chance = (percent) => below(100) < percent && !seen.isAsked;
+    if (storage && chance(15)) return flip('storage', '');
+    if (chance(3)) return flip('storage', pick(['fail-read', 'fail-write']));
+    if (chance(3)) return flipAny();
+    if (chance(1)) return restart();
+    if (seen.isAway || (host === 'android' && chance(4))) return share();
+    return operate(seen, step);
+  };
+}
