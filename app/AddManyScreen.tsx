@@ -1,24 +1,19 @@
-import { View } from 'react-native';
-
-import { AddingProgress } from '@/components/AddMany/AddingProgress';
 import { ListSource } from '@/components/AddMany/ListSource';
 import { ReviewList } from '@/components/AddMany/ReviewList';
 import { Button } from '@/components/ui/Button';
-import { LoadingState } from '@/components/ui/ListState';
+import { LoadingState, ProgressState } from '@/components/ui/ListState';
 import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
+import { Pinned, Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useTapShield } from '@/contexts/TapShieldContext';
 import { useAddMany } from '@/hooks/useAddMany';
-import { isBlank } from '@/rules/text';
+import { counted, isBlank } from '@/rules/text';
 import { selectReview } from '@/store/review.selectors';
 import { reviewList } from '@/store/review.thunks';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
-import { useStyles } from '@/styles/capture.styles';
 import type { ScreenProps } from '@/types/routes';
 
 export function AddManyScreen({ navigation }: ScreenProps<'AddMany'>) {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const { add, leave } = useAddMany();
   const { stage, source, progress, failure } = useAppSelector(({ review }) => review);
@@ -47,16 +42,23 @@ export function AddManyScreen({ navigation }: ScreenProps<'AddMany'>) {
         )}
       </TopBar>
       {failure !== null && (
-        <View style={styles.pinned}>
+        <Pinned>
           <Notice tone="failure" message={failure} />
-        </View>
+        </Pinned>
       )}
       {stage === 'source' && <ListSource source={source} />}
       {stage === 'reading' && <LoadingState />}
       {stage === 'review' && (
         <ReviewList onEdit={(rowId) => navigation.navigate('ReviewRow', { rowId })} />
       )}
-      {stage === 'adding' && <AddingProgress {...progress} />}
+      {stage === 'adding' && (
+        <ProgressState
+          title={`Adding ${counted(progress.total, 'quote')}`}
+          message={`${counted(progress.done, 'quote')} so far.`}
+          icon="list-outline"
+          fraction={progress.done / Math.max(progress.total, 1)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { BackupOffer } from '@/components/Backup/BackupOffer';
-import { JobProgress } from '@/components/Backup/JobProgress';
 import { Receipt } from '@/components/Backup/Receipt';
 import { Button } from '@/components/ui/Button';
+import { ProgressState } from '@/components/ui/ListState';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useBackup } from '@/hooks/useBackup';
@@ -21,7 +21,7 @@ export function BackupScreen() {
     }
     if (fraction === null)
       return <BackupOffer onSave={save} isSaving={isSaving} failure={failure} />;
-    return <JobProgress title="Backing up" icon="archive-outline" fraction={fraction} />;
+    return <ProgressState title="Backing up" icon="archive-outline" fraction={fraction} />;
   }
 
   return (

@@ -7,7 +7,7 @@ import { QuoteField } from '@/components/Capture/QuoteField';
 import { SpeakerField } from '@/components/Capture/SpeakerField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { Pinned, Screen, ScreenBody } from '@/components/ui/Screen';
 import { StorageFault } from '@/components/ui/StorageFault';
 import { TextButton } from '@/components/ui/TextButton';
 import { TopBar } from '@/components/ui/TopBar';
@@ -18,11 +18,9 @@ import { useQuoteDraft } from '@/hooks/useQuoteDraft';
 import { useQuoteSaving } from '@/hooks/useQuoteSaving';
 import { useRaisedOnFocus } from '@/hooks/useRaisedOnFocus';
 import { firstProblem } from '@/rules/validation';
-import { useStyles } from '@/styles/capture.styles';
 import type { ScreenProps } from '@/types/routes';
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
-  const styles = useStyles();
   const goBack = useGoBack();
   const { draft, fields, problems, hasChanges, isRestored, change, clear, discard } = useQuoteDraft(
     route.params,
@@ -60,13 +58,13 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
         />
       </TopBar>
       {(saving.failure !== null || saving.isRepeat) && (
-        <View style={styles.pinned}>
+        <Pinned>
           {saving.failure === null ? (
             <Notice message="You already saved this in the last 24 hours. You can still save it again." />
           ) : (
             <Notice tone="failure" message={saving.failure} />
           )}
-        </View>
+        </Pinned>
       )}
       <ScreenBody {...scrollerProps}>
         {isRestored && (

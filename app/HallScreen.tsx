@@ -2,8 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import { FindBar } from '@/components/Hall/FindBar';
-import { HallHeading } from '@/components/Hall/HallHeading';
+import { HallHeader } from '@/components/Hall/HallHeader';
 import { HallNotices } from '@/components/Hall/HallNotices';
 import { HallPlaceholder } from '@/components/Hall/HallPlaceholder';
 import { QuoteList } from '@/components/Hall/QuoteList';
@@ -14,6 +13,7 @@ import { EmptyState } from '@/components/ui/ListState';
 import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { useSheet } from '@/contexts/SheetContext';
 import { useFind } from '@/hooks/useFind';
+import { useRoom } from '@/hooks/useRoom';
 import { quoteHighlighted } from '@/store/hall.slice';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
 import { selectUnfinishedWork } from '@/store/unfinished.selectors';
@@ -25,6 +25,7 @@ export function HallScreen({ navigation }: ScreenProps<'Hall'>) {
   const dispatch = useAppDispatch();
   const sheet = useSheet();
   const find = useFind();
+  const [room, onLayout] = useRoom();
   const hasQuotes = useAppSelector(({ hall }) => hall.quotes.length > 0);
   const [work = null] = useAppSelector(selectUnfinishedWork);
   const { found } = find;
@@ -56,12 +57,13 @@ export function HallScreen({ navigation }: ScreenProps<'Hall'>) {
   }
 
   return (
-    <View style={styles.column}>
-      <HallHeading
+    <View onLayout={onLayout} style={styles.column}>
+      <HallHeader
+        find={hasQuotes ? find : null}
+        room={room}
         onShuffle={find.isOffered && found.length > 0 ? shuffle : undefined}
         onMenu={() => sheet.open('Quipsake', <Menu items={menu} />)}
       />
-      {hasQuotes && <FindBar find={find} />}
       <HallNotices
         unfinished={
           work && {
@@ -79,7 +81,9 @@ export function HallScreen({ navigation }: ScreenProps<'Hall'>) {
           icon="search"
           title="No quotes match"
           message="Try fewer words, or another speaker."
-        />
+        >
+          <Button label="Show all" tone="outlined" shape="pill" onPress={find.showAll} />
+        </EmptyState>
       )}
       <HeldWhileCovered>
         {found.length > 0 && <QuoteList find={find} links={links} />}

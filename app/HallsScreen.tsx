@@ -1,6 +1,5 @@
 import { HallRow } from '@/components/Halls/HallRow';
 import { FailedState, LoadingState } from '@/components/ui/ListState';
-import { RowGroup } from '@/components/ui/Row';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -44,17 +43,16 @@ export function HallsScreen() {
       )}
       {halls.status === 'ready' && (
         <ScreenBody>
-          <RowGroup>
-            {halls.value.map((hall) => (
-              <HallRow
-                key={hall.id}
-                hall={hall}
-                onOpen={() => (hall.isOpen ? goBack() : switchHall(hall.id))}
-                onChanged={reload}
-                onDeleted={() => moveOnFrom(hall, halls.value)}
-              />
-            ))}
-          </RowGroup>
+          {halls.value.map((hall) => (
+            <HallRow
+              key={hall.id}
+              hall={hall}
+              onOpen={() => (hall.isOpen ? goBack() : switchHall(hall.id))}
+              onChanged={reload}
+              onDeleted={() => moveOnFrom(hall, halls.value)}
+            />
+          ))}
+
           <Text variant="caption" color="secondary">
             {conversationId === null
               ? 'Keep a hall for each group. Quipsake opens in the last one you used.'

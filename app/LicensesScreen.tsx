@@ -8,20 +8,18 @@ import { TopBar } from '@/components/ui/TopBar';
 import { FONTS, type Font } from '@/constants/fonts';
 import { useDisplayFont } from '@/hooks/useDisplayFont';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useStyles } from '@/styles/reading.styles';
+import { useStyles } from '@/styles/licenses.styles';
 
 function FontCredit({ font }: { font: Font }) {
   const styles = useStyles();
   return (
-    <View style={styles.entry}>
-      <View style={styles.words}>
-        <Text variant="heading" fontFamily={useDisplayFont(font.id)}>
-          {font.family}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {font.copyright}
-        </Text>
-      </View>
+    <View style={styles.credit}>
+      <Text variant="heading" fontFamily={useDisplayFont(font.id)}>
+        {font.family}
+      </Text>
+      <Text variant="caption" color="secondary">
+        {font.copyright}
+      </Text>
     </View>
   );
 }

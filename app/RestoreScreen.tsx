@@ -1,9 +1,8 @@
-import { JobProgress } from '@/components/Backup/JobProgress';
 import { RestoreOffer } from '@/components/Backup/RestoreOffer';
 import { RestoreReceipt } from '@/components/Backup/RestoreReceipt';
 import { RestoreRefusal } from '@/components/Backup/RestoreRefusal';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/ListState';
+import { EmptyState, ProgressState } from '@/components/ui/ListState';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -26,7 +25,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
   function body() {
     if (fraction !== null) {
       const title = isRestoring ? 'Restoring' : 'Checking the file';
-      return <JobProgress title={title} icon="refresh-outline" fraction={fraction} />;
+      return <ProgressState title={title} icon="refresh-outline" fraction={fraction} />;
     }
     switch (step.name) {
       case 'choosing':

@@ -32,7 +32,10 @@ export function StudioScreen({ route, navigation }: ScreenProps<'Studio'>) {
       ) : (
         <>
           <TopBar title="Studio" leave="Cancel" onLeave={goBack} />
-          <StudioObstacle entry={entry} />
+          <StudioObstacle
+            entry={entry}
+            onManage={() => navigation.popTo('Templates', { quoteId })}
+          />
         </>
       )}
     </Screen>

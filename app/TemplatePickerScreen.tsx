@@ -1,6 +1,5 @@
 import { TemplateGrid } from '@/components/Card/TemplateGrid';
 import { TemplateNotices } from '@/components/Card/TemplateNotices';
-import { NewTemplateTile } from '@/components/Templates/NewTemplateTile';
 import { Screen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
 import { TopBar } from '@/components/ui/TopBar';
@@ -33,9 +32,11 @@ export function TemplatePickerScreen({ route, navigation }: ScreenProps<'Templat
           quote={quote}
           shownId={savedId}
           onChoose={({ id }) => navigation.navigate('CardPreview', { quoteId, templateId: id })}
+          onNew={
+            own.status === 'loading' ? undefined : () => navigation.navigate('Studio', { quoteId })
+          }
         />
       )}
-      <NewTemplateTile onPress={() => navigation.navigate('Studio', { quoteId })} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { TemplateGrid } from '@/components/Card/TemplateGrid';
 import { TemplateNotices } from '@/components/Card/TemplateNotices';
-import { NewTemplateTile } from '@/components/Templates/NewTemplateTile';
 import { TemplateMenu } from '@/components/Templates/TemplateMenu';
 import { LoadingState } from '@/components/ui/ListState';
 import { Screen } from '@/components/ui/Screen';
@@ -43,9 +42,9 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<'Templates'>)
           shownId={savedId}
           isManaging
           onChoose={openMenu}
+          onNew={() => navigation.navigate('Studio', { quoteId })}
         />
       )}
-      <NewTemplateTile onPress={() => navigation.navigate('Studio', { quoteId })} />
     </Screen>
   );
 }

@@ -56,7 +56,7 @@ const dark: Record<ColorRole, string> = {
   onDanger: palette.gray900,
   inverse: palette.gray50,
   onInverse: palette.gray900,
-  scrim: faded(palette.black, 0.6),
+  scrim: faded(palette.black, 0.7),
 };
 
 export interface Theme {

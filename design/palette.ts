@@ -27,11 +27,11 @@ export const palette = {
 
 /** A pale and a deep shade of each hue, legible on each other either way round. */
 export const avatarHues = [
-  { pale: '#FFEDD5', deep: '#9A3412' },
+  { pale: '#FEDDB8', deep: '#9A3412' },
   { pale: '#DBEAFE', deep: '#1E40AF' },
   { pale: '#DCFCE7', deep: '#166534' },
   { pale: '#F3E8FF', deep: '#6B21A8' },
   { pale: '#FCE7F3', deep: '#9D174D' },
   { pale: '#CCFBF1', deep: '#115E59' },
-  { pale: '#FEF9C3', deep: '#854D0E' },
+  { pale: '#E0E7FF', deep: '#3730A3' },
 ] as const;

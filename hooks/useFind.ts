@@ -49,6 +49,10 @@ export function useFind() {
     setSpeakerKey,
     sort,
     setSort,
+    showAll() {
+      setQuery('');
+      setSpeakerKey(null);
+    },
     /** Folds every quote while the keyboard rises, rather than on the first keystroke. */
     prepareSearch: () => quotes.forEach(searchableText),
   };

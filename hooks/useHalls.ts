@@ -7,7 +7,8 @@ import { useLoaded } from './useLoaded';
 
 export interface ListedHall extends HallChoice {
   detail: string;
-  isEmpty: boolean;
+  /** Undefined while the hall is empty. */
+  topQuote: string | undefined;
   isOpen: boolean;
 }
 
@@ -31,7 +32,7 @@ export function useHalls() {
         id,
         label: hallLabel(hall, conversationId),
         detail: describeContents(hall.summary),
-        isEmpty: hall.summary.count === 0,
+        topQuote: hall.summary.top[0]?.text,
         isOpen: id === hallId,
       };
     });

@@ -1,6 +1,8 @@
 import { useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
+import { space } from '@/design';
+
 /** Scrolls a field to the top while it has the focus, so that what opens under it clears the keyboard. */
 export function useRaisedOnFocus() {
   const scroller = useRef<ScrollView>(null);
@@ -20,7 +22,7 @@ export function useRaisedOnFocus() {
     scrollerProps: { ref: scroller, onLayout: raise, onContentSizeChange: raise },
     fieldProps: { onFocus: () => setFocused(true), onBlur: () => setFocused(false) },
     onFieldLayout: ({ nativeEvent }: LayoutChangeEvent) => {
-      fieldTop.current = nativeEvent.layout.y;
+      fieldTop.current = nativeEvent.layout.y - space.sm;
     },
   };
 }

@@ -10,7 +10,7 @@ import { counted } from './text';
 export const FIRST_HALL_ID = 'first-hall';
 export const DEFAULT_HALL_TITLE = 'Hall of Fame';
 
-const PODIUM_SIZE = 3;
+export const PODIUM_SIZE = 3;
 const SPEAKERS_IN_LABEL = 3;
 
 /** Takes quotes newest first. */

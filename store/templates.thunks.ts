@@ -17,7 +17,7 @@ export const readTemplates =
     try {
       dispatch(templatesRead(await storage.templates.list()));
     } catch (error) {
-      dispatch(templatesUnreadable(explain(error, "Couldn't open your templates")));
+      dispatch(templatesUnreadable(explain(error, "Couldn't open your templates.")));
     }
   };
 

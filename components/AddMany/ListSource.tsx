@@ -1,12 +1,9 @@
-import { View } from 'react-native';
-
 import { PasteButton } from '@/components/Capture/PasteButton';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Fact, type FactProps } from '@/components/ui/Fact';
 import { Input } from '@/components/ui/Input';
 import { RowGroup } from '@/components/ui/Row';
 import { ScreenBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { sizeProblem } from '@/rules/paste/readPaste';
 import { isBlank } from '@/rules/text';
 import { listFailed, sourceChanged } from '@/store/review.slice';
@@ -15,21 +12,21 @@ import { useAppDispatch } from '@/store/store.hooks';
 
 import { useStyles } from './ListSource.styles';
 
-const KINDS: { icon: IconName; title: string; hint: string }[] = [
+const KINDS: FactProps[] = [
   {
     icon: 'list-outline',
     title: 'A list from your notes',
-    hint: 'One to a line, like “Quote” - Name',
+    detail: 'One to a line, like “Quote” - Name',
   },
   {
     icon: 'grid-outline',
     title: 'Rows from a spreadsheet',
-    hint: 'Quote, speaker and date, in any order',
+    detail: 'Quote, speaker and date, in any order',
   },
   {
     icon: 'chatbubbles-outline',
     title: 'Messages from a chat',
-    hint: 'Copied from WhatsApp or Telegram',
+    detail: 'Copied from WhatsApp or Telegram',
   },
 ];
 
@@ -60,16 +57,8 @@ export function ListSource({ source }: { source: string }) {
       </Section>
       <Section label="What you can paste">
         <RowGroup>
-          {KINDS.map(({ icon, title, hint }) => (
-            <View key={title} style={styles.example}>
-              <Icon name={icon} color="accentText" />
-              <View style={styles.words}>
-                <Text>{title}</Text>
-                <Text variant="caption" color="secondary">
-                  {hint}
-                </Text>
-              </View>
-            </View>
+          {KINDS.map((kind) => (
+            <Fact key={kind.title} {...kind} />
           ))}
         </RowGroup>
       </Section>

@@ -6,6 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { LIMITS } from '@/constants/limits';
 import { useHostState } from '@/contexts/HostContext';
+import { TIGHT_SCALE } from '@/design';
 import { quoteLength } from '@/rules/validation';
 
 import { FieldNote } from './FieldNote';
@@ -49,7 +50,7 @@ export function QuoteField({ text, problem, onChange, action }: QuoteFieldProps)
         <View style={styles.note}>
           {problem !== null && <FieldNote problem={problem} isWrong={isWrong} />}
         </View>
-        <Text variant="caption" color={isWrong ? 'danger' : 'secondary'}>
+        <Text variant="caption" color={isWrong ? 'danger' : 'secondary'} maxScale={TIGHT_SCALE}>
           {length} / {LIMITS.quoteCharacters}
         </Text>
       </View>

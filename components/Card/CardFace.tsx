@@ -19,7 +19,7 @@ export function CardFace({ uri, width, description, hasFailed }: CardFaceProps) 
   const styles = useStyles();
   const isInSight = useIsInSight();
   return (
-    <View style={[styles.face, { width }]}>
+    <View aria-busy={isInSight && !uri && !hasFailed} style={[styles.face, { width }]}>
       {uri && isInSight ? (
         // A cache would keep decoded cards in memory, and quotes on disk.
         <Image

@@ -4,6 +4,8 @@ import { space, themedStyles } from '@/design';
 const LOWEST_STAGE = 160;
 /** Past this width for its height, the screen puts the buttons beside the card. */
 export const SIDE_BY_SIDE_ASPECT = 1.5;
+/** Any narrower, and two buttons in a row have room only for their words. */
+export const WIDTH_FOR_ICONS = 375;
 
 /** At the usual text size, two buttons share a row of the narrowest phone. */
 export const halfAt = (textScale: number) => ({ flexGrow: 1, flexBasis: 136 * textScale });

@@ -12,7 +12,7 @@ import { cite } from '@/rules/citation';
 
 import { CardFace } from './CardFace';
 import { CardNotice } from './CardNotice';
-import { SIDE_BY_SIDE_ASPECT, halfAt, useStyles } from './CardPreview.styles';
+import { halfAt, SIDE_BY_SIDE_ASPECT, useStyles, WIDTH_FOR_ICONS } from './CardPreview.styles';
 
 interface CardPreviewProps {
   card: Card;
@@ -26,6 +26,7 @@ export function CardPreview({ card, onStaged, onEditTemplate }: CardPreviewProps
   const [body, onBodyLayout] = useMeasuredSize();
   const [stage, onStageLayout] = useMeasuredSize();
   const isWide = body !== null && body.width > SIDE_BY_SIDE_ASPECT * body.height;
+  const hasIcons = !body || (!isWide && body.width >= WIDTH_FOR_ICONS);
   // Drawn for the stage's whole width, so that a notice taking some height does not redraw it.
   const preview = useCardImage(card, stage?.width ?? 0);
   const { send, isSending, save, isSaving, problem } = useCardDelivery(card, onStaged);
@@ -53,7 +54,7 @@ export function CardPreview({ card, onStaged, onEditTemplate }: CardPreviewProps
         <View style={styles.pair}>
           <Button
             label="Save to Photos"
-            icon="download-outline"
+            icon={hasIcons ? 'download-outline' : undefined}
             tone="outlined"
             isBusy={isSaving}
             onPress={save}
@@ -61,7 +62,7 @@ export function CardPreview({ card, onStaged, onEditTemplate }: CardPreviewProps
           />
           <Button
             label="Edit template"
-            icon="brush-outline"
+            icon={hasIcons ? 'brush-outline' : undefined}
             tone="outlined"
             onPress={onEditTemplate}
             style={half}

@@ -2,25 +2,27 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { TIGHT_SCALE } from '@/design';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import type { QuoteContent } from '@/types/quote';
 import type { Template } from '@/types/template';
 
-import { CardThumbnail } from './CardThumbnail';
+import { NewTemplateTile } from './NewTemplateTile';
 import { gridFor, useStyles } from './TemplateGrid.styles';
+import { TemplateTile } from './TemplateTile';
+
+/** With more, New template leaves the end of the grid for a bar that is always in reach. */
+const FEW_TEMPLATES = 5;
+const NEW_TEMPLATE = { id: 'new-template' };
 
 interface TemplateGridProps {
   templates: readonly Template[];
   quote: QuoteContent;
   /** Brought into view each time it is saved. */
   shownId: string | undefined;
-  /** Each tile says that it opens a menu, and whether it is built in. */
   isManaging?: boolean;
   onChoose(template: Template): void;
+  /** Left out until every template is there, so that its tile doesn't move under a finger. */
+  onNew?(): void;
 }
 
 export function TemplateGrid({
@@ -29,12 +31,14 @@ export function TemplateGrid({
   shownId,
   isManaging,
   onChoose,
+  onNew,
 }: TemplateGridProps) {
   const styles = useStyles();
   const [size, onLayout] = useMeasuredSize();
   const grid = size && gridFor(size.width);
-  const list = useRef<FlashListRef<Template>>(null);
+  const list = useRef<FlashListRef<Template | typeof NEW_TEMPLATE>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  const areFew = templates.length <= FEW_TEMPLATES;
   const shown = templates.find(({ id }) => id === shownId);
 
   useEffect(() => {
@@ -47,36 +51,31 @@ export function TemplateGrid({
         <FlashList
           ref={list}
           onLoad={() => setIsLoaded(true)}
-          data={templates}
+          data={onNew && areFew ? [...templates, NEW_TEMPLATE] : templates}
           numColumns={grid.columns}
           // A tile waiting to be reused would keep its decoded card.
           maxItemsInRecyclePool={0}
           keyExtractor={({ id }) => id}
           contentContainerStyle={styles.content}
-          renderItem={({ item }) => (
-            <Touchable aria-label={item.name} onPress={() => onChoose(item)} style={styles.tile}>
-              <CardThumbnail
-                key={item.id}
-                layers={item.layers}
+          renderItem={({ item }) =>
+            'layers' in item ? (
+              <TemplateTile
+                template={item}
                 quote={quote}
                 width={grid.cardWidth}
+                isManaging={isManaging}
+                onChoose={onChoose}
               />
-              <View style={styles.caption}>
-                <View style={styles.words}>
-                  <Text variant="strong" maxScale={TIGHT_SCALE} numberOfLines={2}>
-                    {item.name}
-                  </Text>
-                  {isManaging && item.builtIn && (
-                    <Text variant="caption" color="secondary">
-                      Built in
-                    </Text>
-                  )}
-                </View>
-                {isManaging && <Icon name="ellipsis-horizontal" color="secondary" />}
-              </View>
-            </Touchable>
-          )}
+            ) : (
+              <NewTemplateTile width={grid.cardWidth} onPress={() => onNew?.()} />
+            )
+          }
         />
+      )}
+      {onNew && !areFew && (
+        <View style={styles.dock}>
+          <NewTemplateTile onPress={onNew} />
+        </View>
       )}
     </View>
   );

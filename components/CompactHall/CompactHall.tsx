@@ -8,11 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { TIGHT_SCALE } from '@/design';
 import { useHallTitle } from '@/hooks/useHallTitle';
+import { PODIUM_SIZE } from '@/rules/halls';
 import { selectHall } from '@/store/hall.selectors';
 import { useAppSelector } from '@/store/store.hooks';
 
 import { useStyles } from './CompactHall.styles';
-import { PodiumRow } from './PodiumRow';
+import { OpenPlace, PodiumRow } from './PodiumRow';
 
 interface CompactHallProps {
   unfinished: Resumable | null;
@@ -50,15 +51,20 @@ export function CompactHall({ unfinished, onSeeAll, onOpenQuote, onSaveQuote }: 
             <HallNotices unfinished={unfinished} />
             <View style={styles.margins}>
               <RowGroup>
-                {summary.top.map((quote, index) => (
-                  <PodiumRow
-                    key={quote.id}
-                    quote={quote}
-                    rank={index + 1}
-                    isTight={unfinished !== null}
-                    onPress={() => onOpenQuote(quote.id)}
-                  />
-                ))}
+                {Array.from({ length: PODIUM_SIZE }, (_, index) => {
+                  const quote = summary.top[index];
+                  const place = { rank: index + 1, isTight: unfinished !== null };
+                  return quote ? (
+                    <PodiumRow
+                      key={quote.id}
+                      {...place}
+                      quote={quote}
+                      onPress={() => onOpenQuote(quote.id)}
+                    />
+                  ) : (
+                    <OpenPlace key={index} {...place} />
+                  );
+                })}
               </RowGroup>
             </View>
           </>

@@ -18,5 +18,12 @@ export const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.accentTint,
   },
   gold: { backgroundColor: colors.accent },
+  unclaimed: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
   words: { flex: 1 },
+  line: { textAlign: 'left' },
 }));

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { TIGHT_SCALE } from '@/design';
 import { hasReacted } from '@/rules/reactions';
 import { REACTION_EMOJI, type Quote } from '@/types/quote';
 
@@ -25,10 +26,16 @@ export function PodiumRow({ quote, rank, isTight, onPress }: PodiumRowProps) {
         </Text>
       </View>
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" maxScale={TIGHT_SCALE} numberOfLines={1} style={styles.line}>
           {quote.text.replaceAll('\n', ' ')}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="secondary"
+          maxScale={TIGHT_SCALE}
+          numberOfLines={1}
+          style={styles.line}
+        >
           {quote.speakerName}
         </Text>
       </View>
@@ -36,5 +43,22 @@ export function PodiumRow({ quote, rank, isTight, onPress }: PodiumRowProps) {
         {REACTION_EMOJI.filter((emoji) => hasReacted(quote, emoji)).join('')}
       </Text>
     </Touchable>
+  );
+}
+
+/** A place on the podium that no quote has taken yet. */
+export function OpenPlace({ rank, isTight }: Pick<PodiumRowProps, 'rank' | 'isTight'>) {
+  const styles = useStyles();
+  return (
+    <View accessible style={[styles.row, isTight && styles.tight]}>
+      <View style={[styles.medal, styles.unclaimed]}>
+        <Text variant="label" color="secondary" maxScale={1}>
+          {rank}
+        </Text>
+      </View>
+      <Text color="secondary" maxScale={TIGHT_SCALE}>
+        Up for grabs
+      </Text>
+    </View>
   );
 }

@@ -24,6 +24,8 @@ export const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  speaker: { flex: 1 },
+  // A right-to-left name stays beside its avatar too.
+  speaker: { flex: 1, textAlign: 'left' },
+  justSaved: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   underWords: { paddingLeft: space.lg + size.avatar.md + space.md, paddingRight: space.lg },
 }));

@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { alignedToScript } from '@/components/Quote/alignedToScript';
 import { ReactionPills } from '@/components/Quote/ReactionPills';
 import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
 import { MarkedText } from '@/components/ui/MarkedText';
 import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { TIGHT_SCALE } from '@/design';
 import { useQuoteActions } from '@/hooks/useQuoteActions';
@@ -61,7 +62,7 @@ export const QuoteRow = memo(function QuoteRow({ quote, terms, links, onReacting
                   {formatDay(quote.saidOn)}
                 </Text>
               </View>
-              <MarkedText terms={terms} numberOfLines={3}>
+              <MarkedText terms={terms} numberOfLines={3} style={alignedToScript(quote.text)}>
                 {quote.text}
               </MarkedText>
             </View>
@@ -78,15 +79,17 @@ export const QuoteRow = memo(function QuoteRow({ quote, terms, links, onReacting
               }}
             />
             {isHighlighted && (
-              <View style={styles.line}>
+              <View style={styles.justSaved}>
+                <Button
+                  label="Make card"
+                  icon="image-outline"
+                  tone="inviting"
+                  shape="pill"
+                  onPress={() => links.onMakeCard(quote.id)}
+                />
                 <Text role="status" variant="label" color="secondary" maxScale={TIGHT_SCALE}>
                   Just saved
                 </Text>
-                <TextButton
-                  label="Make card"
-                  icon="image-outline"
-                  onPress={() => links.onMakeCard(quote.id)}
-                />
               </View>
             )}
           </View>

@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { QuoteBubble } from '@/components/Quote/QuoteBubble';
+import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
-import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useSheet } from '@/contexts/SheetContext';
+import { TIGHT_SCALE } from '@/design';
 import { useHallActions } from '@/hooks/useHallActions';
 import type { ListedHall } from '@/hooks/useHalls';
 
@@ -28,7 +31,7 @@ export function HallRow({ hall, onOpen, onChanged, onDeleted }: HallRowProps) {
         { label: 'Open', icon: 'enter-outline', onPress: onOpen },
         { label: 'Rename', icon: 'create-outline', onPress: () => rename(hall).then(onChanged) },
         !hall.isOpen &&
-          !hall.isEmpty && {
+          hall.topQuote !== undefined && {
             label: 'Bring its quotes here',
             icon: 'download-outline',
             onPress: () => bringHere(hall).then(onChanged),
@@ -44,21 +47,35 @@ export function HallRow({ hall, onOpen, onChanged, onDeleted }: HallRowProps) {
   );
 
   return (
-    <View style={styles.row}>
-      <Row
-        label={hall.label}
-        detail={hall.detail}
+    <View style={[styles.card, hall.isOpen && styles.open]}>
+      <Touchable
+        aria-label={`${hall.label} ${hall.detail}`}
         isOn={hall.isOpen}
-        trailing={hall.isOpen && <Icon name="checkmark-circle" color="accent" />}
-        onPress={onOpen}
-      />
-      <IconButton
-        label={`More for ${hall.label}`}
-        icon="ellipsis-vertical"
-        size="md"
-        color="secondary"
-        onPress={() => sheet.open(hall.label, menu)}
-      />
+        onPress={() => onOpen()}
+        style={styles.summary}
+      >
+        <View style={styles.heading}>
+          <Badge icon={hall.isOpen ? 'checkmark' : 'trophy-outline'} isFilled={hall.isOpen} />
+          <View style={styles.words}>
+            <Text variant="strong" numberOfLines={2} style={styles.name}>
+              {hall.label}
+            </Text>
+            <Text variant="caption" color="secondary" maxScale={TIGHT_SCALE}>
+              {hall.detail}
+            </Text>
+          </View>
+        </View>
+        {hall.topQuote !== undefined && <QuoteBubble text={hall.topQuote} isExcerpt />}
+      </Touchable>
+      <View style={styles.more}>
+        <IconButton
+          label={`More for ${hall.label}`}
+          icon="ellipsis-vertical"
+          size="md"
+          color="secondary"
+          onPress={() => sheet.open(hall.label, menu)}
+        />
+      </View>
     </View>
   );
 }

@@ -18,7 +18,9 @@ export function Byline({ quote }: { quote: Quote }) {
     <View style={styles.byline}>
       <Avatar name={quote.speakerName} />
       <View style={styles.words}>
-        <Text variant="strong">{quote.speakerName}</Text>
+        <Text variant="strong" style={styles.speaker}>
+          {quote.speakerName}
+        </Text>
         <Text variant="caption" color="secondary">
           {formatDay(quote.saidOn)}
         </Text>

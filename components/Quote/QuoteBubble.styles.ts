@@ -9,4 +9,5 @@ export const useStyles = themedStyles(({ colors }) => ({
     borderBottomLeftRadius: space.xs,
     backgroundColor: colors.bubble,
   },
+  excerpt: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: corner.md },
 }));

@@ -1,21 +1,29 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import type { TypeVariant } from '@/design';
 import { useDisplayFont } from '@/hooks/useDisplayFont';
 
+import { alignedToScript } from './alignedToScript';
 import { useStyles } from './QuoteBubble.styles';
 
-const LONG_TEXT = 120;
+/** The longer the quote the smaller its type, so that the actions under it stay in sight. */
+function variantFor({ length }: string): TypeVariant {
+  if (length > 240) return 'lead';
+  return length > 120 ? 'heading' : 'display';
+}
 
-export function QuoteBubble({ text }: { text: string }) {
+export function QuoteBubble({ text, isExcerpt }: { text: string; isExcerpt?: boolean }) {
   const styles = useStyles();
   const fontFamily = useDisplayFont('playfair-display');
   return (
-    <View style={styles.bubble}>
+    <View style={[styles.bubble, isExcerpt && styles.excerpt]}>
       <Text
-        selectable
-        variant={text.length > LONG_TEXT ? 'heading' : 'display'}
+        selectable={!isExcerpt}
+        numberOfLines={isExcerpt ? 2 : undefined}
+        variant={isExcerpt ? 'body' : variantFor(text)}
         fontFamily={fontFamily}
+        style={alignedToScript(text)}
       >
         {text}
       </Text>

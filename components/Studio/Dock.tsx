@@ -78,7 +78,7 @@ export function Dock({ editor, tools, flaws, layout }: DockProps) {
           )}
           {!tool && selection && (
             <>
-              {!isBare && (
+              {(!isBare || (layout.isWide && !layout.isCramped)) && (
                 <LayerBar {...selection}>
                   <LayerTitle {...selection} flaw={flaws[selection.layer.id]} />
                 </LayerBar>

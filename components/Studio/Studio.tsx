@@ -38,7 +38,7 @@ export function Studio({ visit, quote, onLeave, onSaved }: StudioProps) {
   });
 
   return (
-    <View onLayout={onLayout} style={styles.fill}>
+    <View onLayout={onLayout} style={styles.studio}>
       {!layout.isCramped && (
         <>
           <TopBar title="Studio" leave="Cancel" onLeave={onLeave}>

@@ -3,8 +3,13 @@ import { EmptyState, FailedState, LoadingState } from '@/components/ui/ListState
 import type { useStudioVisit } from '@/hooks/studio/useStudioVisit';
 import { TEMPLATES_FULL } from '@/rules/templates';
 
+interface StudioObstacleProps {
+  entry: ReturnType<typeof useStudioVisit>;
+  onManage(): void;
+}
+
 /** Shown in place of the Studio while it cannot open. */
-export function StudioObstacle({ entry }: { entry: ReturnType<typeof useStudioVisit> }) {
+export function StudioObstacle({ entry, onManage }: StudioObstacleProps) {
   switch (entry.obstacle) {
     case 'otherWork':
       return (
@@ -13,13 +18,13 @@ export function StudioObstacle({ entry }: { entry: ReturnType<typeof useStudioVi
           title="You have an unfinished template"
           message="The Studio holds one at a time."
         >
-          <Button label="Continue it" shape="pill" onPress={entry.resumeOtherWork} />
           <Button
             label="Discard it"
             shape="pill"
             tone="outlined"
             onPress={entry.discardOtherWork}
           />
+          <Button label="Continue it" shape="pill" onPress={entry.resumeOtherWork} />
         </EmptyState>
       );
     case 'unreadable':
@@ -32,7 +37,9 @@ export function StudioObstacle({ entry }: { entry: ReturnType<typeof useStudioVi
       );
     case 'full':
       return (
-        <EmptyState icon="albums-outline" title="No room for another" message={TEMPLATES_FULL} />
+        <EmptyState icon="albums-outline" title="No room for another" message={TEMPLATES_FULL}>
+          <Button label="Manage templates" shape="pill" onPress={onManage} />
+        </EmptyState>
       );
     default:
       return <LoadingState />;

@@ -24,6 +24,7 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   filled: { backgroundColor: colors.accent },
   outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  inviting: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.surface },
   danger: { backgroundColor: colors.danger },
   disabled: { backgroundColor: colors.well },
   label: { flexShrink: 1 },

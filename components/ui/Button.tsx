@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 const INK = {
   filled: 'onAccent',
   outlined: 'text',
+  inviting: 'accentText',
   danger: 'onDanger',
 } as const satisfies Record<string, ColorRole>;
 

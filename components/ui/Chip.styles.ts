@@ -18,6 +18,7 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   on: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   label: { flexShrink: 1 },
+  count: { flexShrink: 0 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
 }));

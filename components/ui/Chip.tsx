@@ -1,6 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { TIGHT_SCALE } from '@/design';
+
 import { useStyles } from './Chip.styles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -39,14 +41,20 @@ export function Chip({
           fontFamily={fontFamily}
           variant="label"
           color={isOn ? 'accentText' : 'text'}
+          maxScale={TIGHT_SCALE}
           numberOfLines={1}
           style={styles.label}
         >
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="caption" color={isOn ? 'accentText' : 'secondary'}>
-            · {count}
+          <Text
+            variant="caption"
+            color={isOn ? 'accentText' : 'secondary'}
+            maxScale={TIGHT_SCALE}
+            style={styles.count}
+          >
+            · {count.toLocaleString('en-US')}
           </Text>
         )}
       </View>

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { DialogRequest } from '@/contexts/DialogContext';
 import { motion } from '@/design';
@@ -14,6 +14,13 @@ import { Input } from './Input';
 import { Section } from './Section';
 import { Text } from './Text';
 
+// Not an `entering` animation: in a browser that starts hidden, and nothing hidden can take the focus.
+function useFadeIn() {
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, { duration: motion.quick })), [opacity]);
+  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
+}
+
 export function Dialog({
   title,
   message,
@@ -24,6 +31,7 @@ export function Dialog({
   answer,
 }: DialogRequest) {
   const styles = useStyles();
+  const fade = useFadeIn();
   const [name, setName] = useState(nameField?.initial ?? '');
   const problem = nameField ? nameProblem(name) : null;
   const mainTone = isDestructive ? 'danger' : 'filled';
@@ -34,15 +42,15 @@ export function Dialog({
   }
 
   return (
-    <Animated.View entering={FadeIn.duration(motion.quick)} style={styles.scrim}>
+    <Animated.View style={[styles.scrim, fade]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
         <DialogSurface
           title={title}
           onDismiss={cancel}
           takesFocus={!nameField}
-          style={styles.dialog}
+          style={[styles.dialog, nameField && styles.overKeyboard]}
         >
-          <View style={styles.stack}>
+          <View style={styles.words}>
             <Text role="heading" variant="title">
               {title}
             </Text>
@@ -66,7 +74,7 @@ export function Dialog({
               )}
             </Section>
           )}
-          <View style={styles.stack}>
+          <View style={styles.actions}>
             {actions.map((action, index) => (
               <Button
                 key={action}
@@ -74,9 +82,10 @@ export function Dialog({
                 tone={index === 0 ? mainTone : 'outlined'}
                 disabled={problem !== null}
                 onPress={() => choose(action)}
+                style={styles.action}
               />
             ))}
-            <Button label={cancelLabel} tone="outlined" onPress={cancel} />
+            <Button label={cancelLabel} tone="outlined" onPress={cancel} style={styles.action} />
           </View>
         </DialogSurface>
       </ScrollView>

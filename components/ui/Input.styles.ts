@@ -18,6 +18,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
+    minHeight: size.target,
     paddingHorizontal: 0,
     paddingVertical: space.sm,
     color: colors.text,

@@ -21,7 +21,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.bubble,
   },
   mark: { width: 36, height: 36 },
-  words: { gap: space.xs, width: '100%', maxWidth: 420 },
+  words: { gap: space.xs, width: '100%', maxWidth: 420, paddingHorizontal: space.sm },
   actions: {
     width: '100%',
     maxWidth: 420,

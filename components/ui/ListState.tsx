@@ -4,14 +4,20 @@ import { ActivityIndicator, ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import quoteMark from '@/assets/images/quote-mark.png';
+import { useTextScale } from '@/contexts/HostContext';
 import { motion, useTheme } from '@/design';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useSingleRun } from '@/hooks/useSingleRun';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { useStyles } from './ListState.styles';
+import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
+
+/** At the usual text size. With less height, the words take the picture's place. */
+const ROOM_FOR_PICTURE = 200;
 
 interface EmptyStateProps {
   title: string;
@@ -25,15 +31,25 @@ interface EmptyStateProps {
 
 export function EmptyState({ title, message, icon, role, children }: EmptyStateProps) {
   const styles = useStyles();
+  const textScale = useTextScale();
+  const [room, onLayout] = useMeasuredSize();
+  const showsPicture = !room || room.height >= ROOM_FOR_PICTURE * textScale;
+
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
-      <View aria-hidden style={styles.bubble}>
-        {icon ? (
-          <Icon name={icon} size="xl" color="accent" />
-        ) : (
-          <Image source={quoteMark} accessibilityLabel="" style={styles.mark} />
-        )}
-      </View>
+    <ScrollView
+      onLayout={onLayout}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.centered}
+    >
+      {showsPicture && (
+        <View aria-hidden style={styles.bubble}>
+          {icon ? (
+            <Icon name={icon} size="xl" color="accent" />
+          ) : (
+            <Image source={quoteMark} accessibilityLabel="" style={styles.mark} />
+          )}
+        </View>
+      )}
       <View role={role} style={styles.words}>
         <Text variant="title" centered>
           {title}
@@ -66,6 +82,27 @@ export function FailedState({ title, message, onRetry }: FailedStateProps) {
         isBusy={isRetrying}
         onPress={retry}
       />
+    </EmptyState>
+  );
+}
+
+interface ProgressStateProps {
+  title: string;
+  message?: string;
+  icon: IconName;
+  fraction: number;
+}
+
+export function ProgressState({
+  title,
+  message = 'Stay on this screen until it finishes.',
+  icon,
+  fraction,
+}: ProgressStateProps) {
+  useAnnouncement(title);
+  return (
+    <EmptyState icon={icon} title={title} message={message}>
+      <ProgressBar label={title} fraction={fraction} />
     </EmptyState>
   );
 }

@@ -1,5 +1,8 @@
 import { corner, space, themedStyles } from '@/design';
 
+/** At the usual text size. Any narrower, and the action drops to a line of its own. */
+export const NARROWEST_MESSAGE = 200;
+
 export const useStyles = themedStyles(({ colors }) => ({
   notice: {
     flexDirection: 'row',
@@ -13,10 +16,9 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   note: { borderColor: colors.bubbleBorder, backgroundColor: colors.bubble },
   failure: { borderColor: colors.danger, backgroundColor: colors.surface },
-  // Any narrower, and the action drops to a line of its own.
   message: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTextScale } from '@/contexts/HostContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
-import { useStyles } from './Notice.styles';
+import { NARROWEST_MESSAGE, useStyles } from './Notice.styles';
 import { Text } from './Text';
 
 interface NoticeProps {
@@ -17,12 +18,13 @@ interface NoticeProps {
 /** A message that stays, beside what it is about. */
 export function Notice({ message, tone = 'note', children }: NoticeProps) {
   const styles = useStyles();
+  const flexBasis = NARROWEST_MESSAGE * useTextScale();
   const isFailure = tone === 'failure';
   useAnnouncement(message);
 
   return (
     <View style={[styles.notice, styles[tone]]}>
-      <View role={isFailure ? 'alert' : 'status'} style={styles.message}>
+      <View role={isFailure ? 'alert' : 'status'} style={[styles.message, { flexBasis }]}>
         <Icon
           name={isFailure ? 'alert-circle' : 'information-circle-outline'}
           color={isFailure ? 'danger' : 'accentText'}

@@ -2,7 +2,7 @@ import { corner, space, themedStyles } from '@/design';
 
 export const useStyles = themedStyles(({ colors }) => ({
   track: {
-    width: '100%',
+    width: 240,
     height: space.sm,
     overflow: 'hidden',
     borderRadius: corner.full,

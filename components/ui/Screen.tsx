@@ -10,6 +10,11 @@ export function Screen({ children }: { children: ReactNode }) {
   return <View style={useStyles().screen}>{children}</View>;
 }
 
+/** Holds a notice under the top bar, in sight however far the screen is scrolled. */
+export function Pinned({ children }: { children: ReactNode }) {
+  return <View style={useStyles().pinned}>{children}</View>;
+}
+
 /** What lies under a top bar: one scrolling column within the screen margins. */
 export function ScreenBody({
   contentContainerStyle,

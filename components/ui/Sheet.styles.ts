@@ -24,5 +24,5 @@ export const useStyles = themedStyles(({ colors }) => ({
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: space.sm },
 }));

@@ -1,12 +1,12 @@
 import { corner, elevation, size, space, themedStyles } from '@/design';
 
 export const useStyles = themedStyles(({ colors }) => ({
-  // Clear of a floating button.
+  // Under the top bar: every main action is in that bar or at the bottom.
   lane: {
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    bottom: size.bar + space.xxl,
+    top: size.bar + space.sm,
     alignItems: 'center',
     pointerEvents: 'none',
   },
@@ -18,6 +18,8 @@ export const useStyles = themedStyles(({ colors }) => ({
     maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: colors.secondary,
     borderRadius: corner.xl,
     backgroundColor: colors.inverse,
   },

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import type { ToastRequest } from '@/contexts/ToastContext';
 import { motion } from '@/design';
@@ -25,7 +25,7 @@ export function Toast({ message, tone, dismiss }: ToastRequest) {
     <View style={styles.lane}>
       <Animated.View
         role={isFailure ? 'alert' : 'status'}
-        entering={FadeIn.duration(motion.quick)}
+        entering={FadeInUp.duration(motion.quick)}
         style={styles.toast}
       >
         <Icon name={isFailure ? 'alert-circle' : 'checkmark-circle'} color="onInverse" />

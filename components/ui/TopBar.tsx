@@ -29,7 +29,7 @@ export function TopBar({ title, leave = 'Back', onLeave, children }: TopBarProps
         role="heading"
         variant="title"
         maxScale={TIGHT_SCALE}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.title}
       >
         {title}

@@ -44,7 +44,10 @@ export function useStudioSaving(
     await write(id, isCopy && answer.name === original?.name ? suggested : answer.name).then(
       () => onSaved(id),
       (error: unknown) => {
-        const message = explain(error, "Couldn't save the template. Your work is still here.");
+        const message = explain(
+          error,
+          "Couldn't save the template. It's still here, so try again.",
+        );
         setFailed({ name: answer.name, message });
       },
     );

@@ -105,7 +105,7 @@ test('a failed save keeps the work and the name', async ({ app, studio }) => {
   await app.tap('Shape', 'Line');
   await app.flip('storage', 'fail-write');
   await studio.save('Ruled');
-  await expect(app.text('Your work is still here')).toBeVisible();
+  await expect(app.text("It's still here")).toBeVisible();
   await app.flip('storage', '');
   await studio.save();
   await expect(app.button('Ruled')).toBeVisible();

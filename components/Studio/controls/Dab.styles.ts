@@ -1,4 +1,4 @@
-import { corner, size, themedStyles } from '@/design';
+import { corner, size, space, themedStyles } from '@/design';
 
 export const useStyles = themedStyles(({ colors }) => ({
   dab: {
@@ -8,6 +8,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     borderRadius: corner.full,
   },
   paint: { flex: 1 },
-  sm: { width: size.dot.sm, height: size.dot.sm },
+  // Round, a small white one would look like a radio button.
+  sm: { width: size.dot.sm, height: size.dot.sm, borderRadius: space.xs },
   lg: { width: size.dot.lg, height: size.dot.lg },
 }));

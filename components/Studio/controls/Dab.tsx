@@ -6,7 +6,7 @@ import type { Fill } from '@/types/template';
 import { useStyles } from './Dab.styles';
 import { Ramp } from './Ramp';
 
-/** A round sample of a fill. */
+/** A sample of a fill. */
 export function Dab({ fill, size = 'sm' }: { fill: Fill; size?: 'sm' | 'lg' }) {
   const styles = useStyles();
   return (

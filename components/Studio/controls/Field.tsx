@@ -18,6 +18,7 @@ export function Field<Value extends string | number>({
   onChange,
   onSettle,
   frameStyle,
+  style,
   ...input
 }: FieldProps<Value>) {
   const styles = useStyles();
@@ -45,6 +46,7 @@ export function Field<Value extends string | number>({
         onSettle();
       }}
       frameStyle={[styles.frame, frameStyle]}
+      style={[styles.input, style]}
     />
   );
 }

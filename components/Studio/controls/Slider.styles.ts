@@ -25,5 +25,14 @@ export const useStyles = themedStyles(({ colors }) => ({
     outlineColor: colors.outline,
     backgroundColor: colors.accent,
   },
-  chosen: { zIndex: 1, outlineWidth: 3, outlineColor: colors.accent },
+  stop: {
+    position: 'absolute',
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: (THUMB - size.target) / 2,
+  },
+  inFront: { zIndex: 1 },
+  chosen: { outlineWidth: 3, outlineColor: colors.accent },
 }));

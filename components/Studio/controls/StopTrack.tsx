@@ -69,11 +69,19 @@ export function StopTrack({ value: fill, onChange, onSettle, chosen, onChoose }:
                   place(index, percent),
                 )}
                 style={[
-                  styles.thumb,
-                  index === chosen && styles.chosen,
-                  { left: percentOf(index) * pointsPerPercent, backgroundColor: color },
+                  styles.stop,
+                  index === chosen && styles.inFront,
+                  { left: percentOf(index) * pointsPerPercent },
                 ]}
-              />
+              >
+                <View
+                  style={[
+                    styles.thumb,
+                    index === chosen && styles.chosen,
+                    { backgroundColor: color },
+                  ]}
+                />
+              </View>
             ))}
         </View>
       </GestureDetector>

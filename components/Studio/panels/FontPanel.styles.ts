@@ -4,6 +4,8 @@ export const useStyles = themedStyles(({ colors }) => ({
   fonts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingVertical: space.xs },
   font: {
     flexGrow: 1,
+    // Three to a line at most, so that the last is not left alone.
+    minWidth: '26%',
     minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,14 +5,14 @@ import { Text } from '@/components/ui/Text';
 import { usePlace } from '@/contexts/PlaceContext';
 import { useHallTitle } from '@/hooks/useHallTitle';
 
-import { useStyles } from './HallHeading.styles';
+import { useStyles } from './HallTitle.styles';
 
-interface HallHeadingProps {
+interface HallTitleProps {
   onShuffle?(): void;
   onMenu(): void;
 }
 
-export function HallHeading({ onShuffle, onMenu }: HallHeadingProps) {
+export function HallTitle({ onShuffle, onMenu }: HallTitleProps) {
   const styles = useStyles();
   const { hallId, conversationId, switchHall } = usePlace();
   const title = useHallTitle();

@@ -1,5 +1,5 @@
 import { space, themedStyles } from '@/design';
 
 export const useStyles = themedStyles(() => ({
-  bar: { width: 240, paddingTop: space.sm },
+  credit: { gap: space.xs, padding: space.lg },
 }));
