@@ -19,6 +19,7 @@ export const SWITCHES = {
       unidentified: 'No recipient yet',
       android: 'Android',
       missing: 'Missing',
+      container: 'Container app',
     },
   },
   contacts: { label: 'Contacts', options: PERMISSION },
@@ -27,7 +28,10 @@ export const SWITCHES = {
     label: 'Storage',
     options: { '': 'Working', 'fail-read': 'Reads fail', 'fail-write': 'Writes fail' },
   },
-  keyboard: { label: 'Keyboard', options: { '': 'None', '260': '260 pt', '336': '336 pt' } },
+  keyboard: {
+    label: 'Keyboard',
+    options: { '': 'None', '160': '160 pt', '260': '260 pt', '336': '336 pt' },
+  },
   textScale: { label: 'Text size', options: { '': '100%', '1.35': '135%', '2': '200%' } },
 } satisfies Record<string, { label: string; options: Record<string, string> }>;
 

@@ -1,4 +1,5 @@
 import { App } from '@/app/App';
+import { Signpost } from '@/app/Signpost';
 
 import { chatHost, isTyping } from '../chat.host';
 import { useLive } from '../live.value';
@@ -13,6 +14,7 @@ const followFocus = () =>
 export function Drawer({ isCompact }: { isCompact: boolean }) {
   const { host } = useLive(switches);
   const isHostless = host === 'missing';
+  const isContainer = host === 'container';
 
   return (
     <main
@@ -21,14 +23,18 @@ export function Drawer({ isCompact }: { isCompact: boolean }) {
       onFocus={followFocus}
       onBlur={() => setTimeout(followFocus, KEYBOARD_SLIDE_MS)}
     >
-      {!isHostless && host !== 'android' && (
+      {!isHostless && !isContainer && host !== 'android' && (
         <button
           className="grabber"
           aria-label={isCompact ? 'Expand drawer' : 'Collapse drawer'}
           onClick={() => (isCompact ? chatHost.requestExpand() : chatHost.collapse())}
         />
       )}
-      <App key={String(isHostless)} services={isHostless ? hostlessServices : browserServices} />
+      {isContainer ? (
+        <Signpost host={chatHost} />
+      ) : (
+        <App key={String(isHostless)} services={isHostless ? hostlessServices : browserServices} />
+      )}
     </main>
   );
 }

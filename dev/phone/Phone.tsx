@@ -18,8 +18,9 @@ export function Phone() {
     () => chatHost.getSnapshot(),
   );
   const isAway = useLive(isChatInFront) && host === 'android';
+  const isAlone = host === 'missing' || host === 'container';
   const chat = chatById(chatId);
-  const drawer = (isAway && 'away') || (host === 'missing' && 'expanded') || presentation;
+  const drawer = (isAway && 'away') || (isAlone && 'expanded') || presentation;
 
   return (
     <div className="phone" data-drawer={drawer}>

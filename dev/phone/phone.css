@@ -269,6 +269,11 @@
   visibility: hidden;
 }
 
+/* On a phone a field of several lines grows with its text. */
+.drawer textarea {
+  field-sizing: content;
+}
+
 .keys {
   position: absolute;
   inset: auto 0 0;

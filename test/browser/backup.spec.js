@@ -10,12 +10,6 @@ async function openRestore(app, switches) {
   await app.tap('Expand drawer', 'Menu', 'Settings', 'Restore from a file');
 }
 
-async function choose(app, buffer) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tap('Choose a file');
-  await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
-}
-
 async function saveBackup(app) {
   const downloading = app.page.waitForEvent('download');
   await app.tap('Save backup');
@@ -30,28 +24,14 @@ async function wipe(page) {
   await devTools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
 }
 
-/** Holds back every read of the chosen file from the `nth` on, until the result is called. */
-async function stallReading(page, nth) {
-  await page.evaluate((readsLeft) => {
-    const gate = new Promise((resolve) => (window.resumeReading = resolve));
-    const { arrayBuffer } = Blob.prototype;
-    Blob.prototype.arrayBuffer = async function () {
-      if (--readsLeft <= 0) await gate;
-      return arrayBuffer.call(this);
-    };
-  }, nth);
-  return () => page.evaluate(() => window.resumeReading());
-}
-
 /** Leaves a restore waiting for the first hall's quotes. */
 async function beginRestore(app) {
   await openRestore(app);
-  await choose(app, FORMAT_1);
+  await app.chooseBackup(FORMAT_1);
   await app.button('Restore').waitFor();
-  const resume = await stallReading(app.page, 5);
+  await app.stallReading(5);
   await app.tap('Restore');
   await expect(app.drawer.getByRole('progressbar', { name: 'Restoring' })).toBeVisible();
-  return resume;
 }
 
 const tally = (app) => app.drawer.getByRole('listitem');
@@ -72,7 +52,7 @@ test('backup, wipe and restore brings back quotes, reactions and settings', asyn
 
   await wipe(page);
   await openRestore(app);
-  await choose(app, backup);
+  await app.chooseBackup(backup);
   await expect(tally(app)).toHaveText([/1 hall1 new/, /1 quote1 new/, /SettingsNew/]);
   await app.tap('Restore');
   await expect(app.text('Restored')).toBeVisible();
@@ -85,7 +65,7 @@ test('backup, wipe and restore brings back quotes, reactions and settings', asyn
 test('backup, wipe and restore gives the very same photo card', async ({ app, page }) => {
   async function restoreAndSend(backup) {
     await openRestore(app, { chat: 'old-phone-chat' });
-    await choose(app, backup);
+    await app.chooseBackup(backup);
     await expect(tally(app).nth(3)).toHaveText(/1 photo1 new/);
     await app.tap('Restore', 'See halls', 'Back');
     await app.openQuote('We ride at dawn');
@@ -107,7 +87,7 @@ test('backup, wipe and restore gives the very same photo card', async ({ app, pa
 
 test("on a new phone, a restored hall's quotes can be brought into the chat", async ({ app }) => {
   await openRestore(app);
-  await choose(app, FORMAT_1);
+  await app.chooseBackup(FORMAT_1);
   await app.tap(
     'Restore',
     'See halls',
@@ -120,22 +100,22 @@ test("on a new phone, a restored hall's quotes can be brought into the chat", as
   await expect(app.rows).toHaveCount(2);
 
   await openRestore(app);
-  await choose(app, FORMAT_1);
+  await app.chooseBackup(FORMAT_1);
   await expect(app.text('Nothing to restore')).toBeVisible();
 });
 
 test('a foreign or damaged file gets its cause, and changes nothing', async ({ app, page }) => {
   await openRestore(app);
-  await choose(app, Buffer.from('A shopping list: soup, bread, a sandwich'));
+  await app.chooseBackup(Buffer.from('A shopping list: soup, bread, a sandwich'));
   await expect(app.drawer.getByRole('alert')).toContainText("isn't a Quipsake backup");
-  await choose(app, FORMAT_1.subarray(0, -100));
+  await app.chooseBackup(FORMAT_1.subarray(0, -100));
   await expect(app.drawer.getByRole('alert')).toContainText('its end is missing');
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
 });
 
 test('a restore that cannot write says so, and can be tried again', async ({ app }) => {
   await openRestore(app, { storage: 'fail-write' });
-  await choose(app, FORMAT_1);
+  await app.chooseBackup(FORMAT_1);
   await app.tap('Restore');
   await expect(app.drawer.getByRole('alert')).toContainText("Couldn't finish restoring");
   await app.flip('storage', '');
@@ -152,33 +132,33 @@ test('a backup says what it had to leave out', async ({ app, page }) => {
 });
 
 test('a restore carries on while the drawer is collapsed', async ({ app }) => {
-  const resume = await beginRestore(app);
+  await beginRestore(app);
   await app.tap('Collapse drawer');
-  await resume();
+  await app.resumeReading();
   await app.tap('Expand drawer');
   await expect(app.text('Restored')).toBeVisible();
 });
 
 async function expectToFinish(app) {
   await app.tap('Restore from a file');
-  await choose(app, FORMAT_1);
+  await app.chooseBackup(FORMAT_1);
   await expect(tally(app).nth(1)).toHaveText(/3 quotes1 new/);
   await app.tap('Restore');
   await expect(app.text('Restored')).toBeVisible();
 }
 
 test('leaving the screen stops a restore, and another finishes it', async ({ app }) => {
-  const resume = await beginRestore(app);
+  await beginRestore(app);
   await app.tap('Cancel');
-  await resume();
+  await app.resumeReading();
   await expect(app.text('Restore stopped')).toBeVisible();
   await expectToFinish(app);
 });
 
 test('switching chats stops a restore, and none of it lands in the new chat', async ({ app }) => {
-  const resume = await beginRestore(app);
+  await beginRestore(app);
   await app.flip('chat', 'family');
-  await resume();
+  await app.resumeReading();
   await expect(app.text('No quotes yet')).toBeVisible();
   await app.tap('Expand drawer', 'Menu', 'Settings');
   await expectToFinish(app);

@@ -19,23 +19,23 @@ export class Quipsake {
     await this.drawer.waitFor();
   }
 
-  /** Before `open`: puts quotes in a hall's storage, oldest first. A reload does not do it again. */
-  async store(quotes, hallId = 'brunch') {
-    await this.page.addInitScript(
-      (pages) => {
-        if (sessionStorage.getItem(pages[0][0])) return;
-        sessionStorage.setItem(pages[0][0], 'stored');
-        for (const [key, value] of pages) localStorage.setItem(key, value);
-      },
-      storedPages(hallId, quotes),
-    );
+  /** Before `open`: puts `[key, value]` pairs in storage. A reload does not do it again. */
+  async storeRecords(records) {
+    await this.page.addInitScript((pairs) => {
+      if (sessionStorage.getItem(pairs[0][0])) return;
+      sessionStorage.setItem(pairs[0][0], 'stored');
+      for (const [key, value] of pairs) localStorage.setItem(key, value);
+    }, records);
   }
 
-  /** Changes one of the dev host's switches under the running app. */
+  /** The same for a hall's quotes, oldest first. */
+  store(quotes, hallId = 'brunch') {
+    return this.storeRecords(storedPages(hallId, quotes));
+  }
+
+  /** Changes one of the dev host's switches under the running app, which keeps the focus. */
   async flip(name, value) {
-    await this.page.getByRole('button', { name: 'Switches' }).click();
-    await this.page.locator(`select[name=${name}]`).selectOption(value);
-    await this.page.keyboard.press('Escape');
+    await this.page.locator(`select[name=${name}]`).selectOption(value, { force: true });
   }
 
   button(name, within = this.drawer) {
@@ -85,6 +85,28 @@ export class Quipsake {
 
   async react(text, ...emoji) {
     for (const name of emoji) await this.row(text).getByRole('button', { name }).click();
+  }
+
+  async chooseBackup(buffer) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap('Choose a file');
+    await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
+  }
+
+  /** Holds back every read of the chosen file from the `nth` on, until `resumeReading`. */
+  async stallReading(nth) {
+    await this.page.evaluate((readsLeft) => {
+      const gate = new Promise((resolve) => (window.resumeReading = resolve));
+      const { arrayBuffer } = Blob.prototype;
+      Blob.prototype.arrayBuffer = async function () {
+        if (--readsLeft <= 0) await gate;
+        return arrayBuffer.call(this);
+      };
+    }, nth);
+  }
+
+  resumeReading() {
+    return this.page.evaluate(() => window.resumeReading());
   }
 
   /** The rows' text from top to bottom. The list reuses rows, so the page's order is not the screen's. */
