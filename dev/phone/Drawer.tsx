@@ -8,8 +8,15 @@ import { switches } from '../switches';
 
 const KEYBOARD_SLIDE_MS = 250;
 
-const followFocus = () =>
-  isTyping.set(document.querySelector('.drawer :is(input, textarea):focus') !== null);
+const isInField = () => document.querySelector('.drawer :is(input, textarea):focus') !== null;
+
+/** Waits for the press that took the focus to end, or its button would move out from under it. */
+function lowerKeyboard() {
+  setTimeout(() => {
+    if (document.querySelector('.drawer:active')) lowerKeyboard();
+    else isTyping.set(isInField());
+  }, KEYBOARD_SLIDE_MS);
+}
 
 export function Drawer({ isCompact }: { isCompact: boolean }) {
   const { host } = useLive(switches);
@@ -20,8 +27,8 @@ export function Drawer({ isCompact }: { isCompact: boolean }) {
     <main
       className="drawer"
       aria-label="Quipsake"
-      onFocus={followFocus}
-      onBlur={() => setTimeout(followFocus, KEYBOARD_SLIDE_MS)}
+      onFocus={() => isInField() && isTyping.set(true)}
+      onBlur={lowerKeyboard}
     >
       {!isHostless && !isContainer && host !== 'android' && (
         <button

@@ -120,6 +120,7 @@ for (const [width, height, keyboard] of [
     await expect(app.field('Search quotes')).toBeFocused();
 
     await app.field('Search quotes').fill('kayak');
+    await stillness(app);
     await expect(app.text('No quotes match')).toBeInViewport({ ratio: 1 });
     await app.tap('Show all');
     await expect(app.row('We ride at dawn')).toBeVisible();
