@@ -6,6 +6,7 @@ import type { OnProgress } from '@/storage/quote.pages';
 import type { HallDetails } from '@/types/hall';
 import type { Quote } from '@/types/quote';
 
+import { draftChanged, selectDraft } from './drafts.slice';
 import { hallRead, hallUnreadable, recordRead } from './hall.slice';
 import type { Thunk } from './store.types';
 
@@ -72,7 +73,12 @@ export const updateHall = (hallId: string, details: Partial<HallDetails>) =>
   );
 
 export const deleteHall = (hallId: string) =>
-  thenReadHall((_dispatch, _, { storage }) => storage.halls.remove(hallId));
+  thenReadHall(async (dispatch, getState, { storage, services }) => {
+    await storage.halls.remove(hallId);
+    // The chat outlasts its hall, so its unfinished quote is stored again.
+    const draft = selectDraft(getState());
+    if (draft && hallId === services.host.getConversationId()) dispatch(draftChanged(draft));
+  });
 
 export const createHall =
   (name: string): Thunk<string> =>

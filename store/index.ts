@@ -46,8 +46,8 @@ export function createHallStore(hallId: string, services: Services, storage: Sto
 
   return {
     store,
-    /** Writes settings and drafts now, rather than on redux-persist's next timer. */
-    flush: () => persistor.flush(),
+    /** Writes settings and drafts now, rather than on redux-persist's next timer, and any that failed before. */
+    flush: () => Promise.all([persistor.flush(), persistence.rewriteUnsaved()]),
     /** Settings and drafts queue ahead of the quotes, so they are in once the hall is. */
     start(): Promise<void> {
       storage.halls.putOnScreen(hallId, knownOfHall);

@@ -14,6 +14,7 @@ interface ValueSlice<Value> {
 /** Connects redux-persist to guarded cells. Left alone, it writes the empty state over what it failed to read. */
 export function createPersistence(dispatch: (action: UnknownAction) => void) {
   const rereads = new Map<string, () => Promise<void>>();
+  const rewrites = new Map<string, () => Promise<void>>();
 
   function persist<Value>(
     { name, reducer, getInitialState }: ValueSlice<Value>,
@@ -27,6 +28,8 @@ export function createPersistence(dispatch: (action: UnknownAction) => void) {
           dispatch({ type: REHYDRATE, key: name, payload: await read() }),
         );
       else rereads.delete(name);
+      if (fault === 'unsaved') rewrites.set(name, writeLatest);
+      else rewrites.delete(name);
       dispatch(faultChanged({ name, fault }));
     }
 
@@ -41,14 +44,18 @@ export function createPersistence(dispatch: (action: UnknownAction) => void) {
       return { value: latest };
     }
 
+    function writeLatest(): Promise<void> {
+      return cell.write(latest).then(
+        () => report(),
+        () => report('unsaved'),
+      );
+    }
+
     async function write(value: Value) {
       // redux-persist also writes back whatever it has just read.
       if (value === latest) return;
       latest = value;
-      await cell.write(value).then(
-        () => report(),
-        () => report('unsaved'),
-      );
+      await writeLatest();
     }
 
     const config = {
@@ -69,6 +76,7 @@ export function createPersistence(dispatch: (action: UnknownAction) => void) {
     persist,
     /** Leaves out a slice that has changed since, whose change would be lost. */
     rereadUnread: () => Promise.all([...rereads.values()].map((reread) => reread())),
+    rewriteUnsaved: () => Promise.all([...rewrites.values()].map((rewrite) => rewrite())),
   };
 }
 

@@ -1,6 +1,6 @@
 import { blankDraft, draftOf } from '@/rules/drafts';
 import { draftChanged } from '@/store/drafts.slice';
-import { retryReading } from '@/store/hall.thunks';
+import { deleteHall, retryReading } from '@/store/hall.thunks';
 import { addQuote } from '@/store/quote.thunks';
 import { selectSettings, settingsChanged } from '@/store/settings.slice';
 
@@ -86,6 +86,20 @@ describe('drafts', () => {
     const edit = { ...draftOf(saved), text: 'Hi there' };
     await runOnce(draftChanged(draft), draftChanged(edit));
     expect(await draftsIn('chat-a')).toEqual([draft, edit]);
+  });
+
+  it('are written on closing, if storage failed while they were typed', async () => {
+    repository.failsWhen = (method) => method === 'write';
+    const app = await runOnce(draftChanged(draft));
+    repository.failsWhen = () => false;
+    await app.idle();
+    expect(await draftsIn('chat-a')).toEqual([draft]);
+  });
+
+  it("outlast the deletion of the chat's hall", async () => {
+    await runOnce(draftChanged(draft));
+    await runOnce(deleteHall('chat-a'));
+    expect(await draftsIn('chat-a')).toEqual([draft]);
   });
 
   it('do not come back once saved, even if the process ended before they were dropped', async () => {
