@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { suggestContacts } from '@/rules/contacts';
@@ -7,7 +7,8 @@ import type { Contact } from '@/types/contact';
 
 export function useContactSuggestions(typed: string) {
   const { contacts } = useServices();
-  const [access, setAccess] = useState<'unasked' | 'asking' | 'granted' | 'unavailable'>('unasked');
+  const [access, setAccess] = useState<'granted' | 'unavailable'>();
+  const hasAsked = useRef(false);
   const [found, setFound] = useState<Contact[]>([]);
   const query = tidyName(typed);
 
@@ -24,8 +25,8 @@ export function useContactSuggestions(typed: string) {
   }, [access, contacts, query]);
 
   async function askOnce() {
-    if (access !== 'unasked') return;
-    setAccess('asking');
+    if (hasAsked.current) return;
+    hasAsked.current = true;
     const isGranted = await contacts.requestAccess().catch(() => false);
     setAccess(isGranted ? 'granted' : 'unavailable');
   }
@@ -35,5 +36,9 @@ export function useContactSuggestions(typed: string) {
     suggestions: access === 'granted' ? suggestContacts(found, query) : [],
     isUnavailable: access === 'unavailable',
     askOnce,
+    /** For a trip to Settings, where the answer may change. */
+    forgetAsking() {
+      hasAsked.current = false;
+    },
   };
 }

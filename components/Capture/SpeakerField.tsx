@@ -30,7 +30,7 @@ export function SpeakerField({ name, problem, onChange, onFocus, onBlur }: Speak
   const recent = useAppSelector(selectSpeakers).slice(0, RECENT_SPEAKERS);
   // Only typing asks for suggestions: a name that was chosen or filled in is settled.
   const [typed, setTyped] = useState('');
-  const { suggestions, isUnavailable, askOnce } = useContactSuggestions(
+  const { suggestions, isUnavailable, askOnce, forgetAsking } = useContactSuggestions(
     typed === name ? typed : '',
   );
   const isEmpty = isBlank(name);
@@ -48,6 +48,7 @@ export function SpeakerField({ name, problem, onChange, onFocus, onBlur }: Speak
         icon="person-outline"
         value={name}
         onChangeText={(speakerName) => {
+          void askOnce();
           setTyped(speakerName);
           onChange({ speakerName, speakerContactId: null });
         }}
@@ -81,7 +82,12 @@ export function SpeakerField({ name, problem, onChange, onFocus, onBlur }: Speak
           onChoose={(contact) => choose(contact.name, contact.id)}
         />
       )}
-      {isUnavailable && <PermissionNotice request="For name suggestions, allow Contacts" />}
+      {isUnavailable && (
+        <PermissionNotice
+          request="For name suggestions, allow Contacts"
+          onOpenSettings={forgetAsking}
+        />
+      )}
     </Section>
   );
 }

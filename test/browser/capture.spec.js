@@ -55,6 +55,20 @@ test('acceptance 5: Contacts denied', async ({ app, page }) => {
   await expect(app.rows).toHaveText([/Jor.*We ride at dawn/]);
 });
 
+test('contacts allowed in Settings are suggested in the form that is open', async ({
+  app,
+  page,
+}) => {
+  await app.open({ contacts: 'denied' });
+  await app.tap('Save quote');
+  await app.field('Speaker').fill('J');
+  await app.tap('Open Settings');
+  await app.button('Allow', page).click();
+  await app.field('Speaker').fill('Jor');
+  await expect(app.text('Jordan Lee')).toBeVisible();
+  await expect(app.button('Open Settings')).toBeHidden();
+});
+
 test('a double tap saves once', async ({ app }) => {
   await app.open();
   await app.tap('Save quote');
