@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import quoteMark from '@/assets/images/quote-mark.png';
 import { useTextScale } from '@/contexts/HostContext';
+import { useTapShield } from '@/contexts/TapShieldContext';
 import { motion, useTheme } from '@/design';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
@@ -31,6 +32,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ title, message, icon, role, children }: EmptyStateProps) {
   const styles = useStyles();
+  useTapShield();
   const textScale = useTextScale();
   const [room, onLayout] = useMeasuredSize();
   const showsPicture = !room || room.height >= ROOM_FOR_PICTURE * textScale;
