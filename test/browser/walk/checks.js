@@ -27,10 +27,12 @@ export function* faultsOnScreen({ text, controls, isAway, isAsked, shownQuotes, 
     yield `${count}, of ${held.length} stored`;
 }
 
-/** Every change to storage that none of `taps` asked for. */
+/** Every change that none of `taps` asked for. */
 export function* unaskedChanges(before, after, taps) {
   const asked = (...patterns) => taps.some(({ name }) => patterns.some((each) => each.test(name)));
 
+  if (after.chatId !== before.chatId && after.hall !== after.chatId)
+    yield "The last chat's hall stayed open";
   for (const quote of before.quotes) {
     const kept = after.quotes.find(same(quote));
     const hasMoved = asked(MOVE) && after.quotes.some(({ id }) => id === quote.id);

@@ -36,20 +36,16 @@ export function look() {
     .filter((node) => isCompact && /^\d/.test(nameOf(node)))
     .map(({ textContent }) => ({ text: textContent, reactions: textContent }));
 
-  const {
-    chat = 'brunch',
-    members,
-    host,
-  } = Object.fromEntries(new URLSearchParams(location.search));
-  const isInOwnHall =
-    !['unidentified', 'android', 'missing'].includes(host) &&
-    !document.querySelector('[aria-label^="Back to this chat"]');
+  const { chat, members, host } = Object.fromEntries(new URLSearchParams(location.search));
+  const isIdentified = !['unidentified', 'android', 'missing'].includes(host);
+  const chatId = isIdentified ? (chat ?? 'brunch') + (members ? '+Riley' : '') : null;
 
   return {
     quotes,
     templates,
+    chatId,
     /** Null in any hall but the chat's own. */
-    hall: isInOwnHall ? chat + (members ? '+Riley' : '') : null,
+    hall: document.querySelector('[aria-label^="Back to this chat"]') ? null : chatId,
     isAway: !front.checkVisibility(),
     isAsked: front.role === 'alertdialog',
     isBusy:
@@ -64,6 +60,7 @@ export function look() {
       role: node.role ?? (node.tagName === 'BUTTON' ? 'button' : 'textbox'),
       name: nameOf(node),
       value: node.value,
+      isOfHost: node.matches('.grabber, [role=alertdialog] *'),
       isInRow: node.closest('[role=article]') !== null,
     })),
     shownQuotes: [...withReactions, ...podium],

@@ -1,13 +1,7 @@
 import { aim } from './look';
 
-const SWITCHES = {
-  chat: ['brunch', 'brunch', 'family'],
-  members: ['', '', 'joined'],
-  host: ['', '', '', 'refuse', 'silent', 'unidentified', 'android', 'missing'],
-  contacts: ['', 'granted', 'denied'],
-  photos: ['', 'granted', 'denied'],
-};
-
+const STEPS_BETWEEN_UPSETS = 12;
+const HOSTS = ['', '', '', 'refuse', 'silent', 'unidentified', 'android', 'missing'];
 const LEADS_ON = /^(Quote|Speaker|List|Save|Add \d+|Menu|Halls|New template|Restore)$/;
 
 const lines = (n) => [
@@ -31,6 +25,7 @@ function wordsFor(field, n) {
 export function createMoves(app, { pick, below }) {
   const { page } = app;
   const tries = new Map();
+  const switches = () => Object.fromEntries(new URL(page.url()).searchParams);
 
   /** Leans to what it has tried least, so that deep screens are reached, and to finishing work. */
   function chooseControl({ screen, controls }) {
@@ -54,7 +49,7 @@ export function createMoves(app, { pick, below }) {
 
   async function operate(seen, step) {
     const control = chooseControl(seen);
-    const { role, name, isInRow } = control;
+    const { role, name, isInRow, isOfHost } = control;
     const point = await page.evaluate(aim, seen.controls.indexOf(control));
     if (!point) return `miss ${name}`;
 
@@ -71,7 +66,7 @@ export function createMoves(app, { pick, below }) {
       return `drag ${name}`;
     }
     if (name === 'Paste') await app.copy(pick(lines(step)));
-    const clickCount = below(5) === 0 ? 2 : 1;
+    const clickCount = below(5) === 0 && !isOfHost ? 2 : 1;
     await page.mouse.click(point.x, point.y, { clickCount, delay: clickCount === 2 ? 40 : 0 });
     return `${clickCount === 2 ? 'double tap' : 'tap'} ${name}`;
   }
@@ -79,11 +74,6 @@ export function createMoves(app, { pick, below }) {
   async function flip(name, value) {
     await page.locator(`select[name=${name}]`).selectOption(value, { force: true });
     return `set ${name}=${value}`;
-  }
-
-  function flipAny() {
-    const name = pick(['chat', ...Object.keys(SWITCHES)]);
-    return flip(name, pick(SWITCHES[name]));
   }
 
   async function restart() {
@@ -97,14 +87,26 @@ export function createMoves(app, { pick, below }) {
     return 'share a message';
   }
 
+  const toggle = (name, usual, other) => flip(name, switches()[name] === other ? usual : other);
+  // Taken in turn, so that even a short walk meets each.
+  const upsets = [
+    () => toggle('chat', 'brunch', 'family'),
+    () => flip('storage', 'fail-write'),
+    () => flip(pick(['contacts', 'photos']), pick(['', 'granted', 'denied'])),
+    () => flip('members', pick(['', 'joined'])),
+    restart,
+    () => flip('storage', 'fail-read'),
+    () => flip('host', pick(HOSTS)),
+  ];
+
   return function move(seen, step) {
-    const { storage, host } = Object.fromEntries(new URL(page.url()).searchParams);
-    const chance = (percent) => below(100) < percent && !seen.isAsked;
-    if (storage && chance(15)) return flip('storage', '');
-    if (chance(3)) return flip('storage', pick(['fail-read', 'fail-write']));
-    if (chance(3)) return flipAny();
-    if (chance(1)) return restart();
+    const { storage, host } = switches();
+    const chance = (percent) => below(100) < percent;
     if (seen.isAway || (host === 'android' && chance(4))) return share();
+    if (step % STEPS_BETWEEN_UPSETS === 0)
+      return upsets[(step / STEPS_BETWEEN_UPSETS - 1) % upsets.length]();
+    if (storage && chance(15)) return flip('storage', '');
+    if (storage && chance(10)) return restart();
     return operate(seen, step);
   };
 }
