@@ -8,7 +8,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg },
-  summary: { flexGrow: 1, flexShrink: 1 },
+  summary: { flexGrow: 1 },
   filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   notice: { paddingTop: space.xs, paddingBottom: space.sm },
 }));

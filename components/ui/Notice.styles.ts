@@ -1,6 +1,6 @@
 import { corner, space, themedStyles } from '@/design';
 
-/** At the usual text size. Any narrower, and the action drops to a line of its own. */
+/** Any narrower, and the action drops to a line of its own. */
 export const NARROWEST_MESSAGE = 200;
 
 export const useStyles = themedStyles(({ colors }) => ({
@@ -16,9 +16,9 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   note: { borderColor: colors.bubbleBorder, backgroundColor: colors.bubble },
   failure: { borderColor: colors.danger, backgroundColor: colors.surface },
+  // With `flexShrink` too, a phone would squeeze the message and never wrap.
   message: {
     flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTextScale } from '@/contexts/HostContext';
+import { TIGHT_SCALE } from '@/design';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
@@ -18,7 +19,7 @@ interface NoticeProps {
 /** A message that stays, beside what it is about. */
 export function Notice({ message, tone = 'note', children }: NoticeProps) {
   const styles = useStyles();
-  const flexBasis = NARROWEST_MESSAGE * useTextScale();
+  const flexBasis = useTextScale() > TIGHT_SCALE ? '100%' : NARROWEST_MESSAGE;
   const isFailure = tone === 'failure';
   useAnnouncement(message);
 
