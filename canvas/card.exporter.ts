@@ -18,6 +18,7 @@ async function hold(card: Card, sources: CardSources): Promise<SkImage> {
   const key = cardKey(card);
   if (held?.key !== key) {
     release();
+    await giveWay();
     held = { key, image: (await drawCard(card, sources, CARD.width)).image };
   }
   return held.image;
@@ -27,7 +28,6 @@ async function hold(card: Card, sources: CardSources): Promise<SkImage> {
 export function drawAhead(card: Card, sources: CardSources): () => void {
   let isWanted = true;
   void takeTurn(async () => {
-    await giveWay();
     // After a failure the export draws again, and reports its own.
     if (isWanted) await hold(card, sources).catch(() => {});
   });
@@ -40,7 +40,6 @@ export function drawAhead(card: Card, sources: CardSources): () => void {
 /** The full-scale JPEG. */
 export function exportCard(card: Card, sources: CardSources): Promise<Uint8Array> {
   return takeTurn(async () => {
-    await giveWay();
     const image = await hold(card, sources);
     held = undefined;
     return encodeAndDispose(image, () => image.encodeToBytes(ImageFormat.JPEG, CARD_JPEG_QUALITY));
