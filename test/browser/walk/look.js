@@ -90,14 +90,15 @@ export function noteTaps() {
   let isSecondHalf = false;
   const begin = ({ detail }) => (isSecondHalf = detail > 1 && performance.now() - lastTap < 300);
   function note({ target }) {
-    const path = [target.closest('[role=dialog]'), target.closest('button, [role=radio]')];
+    const control = target.closest('button, [role=radio]');
+    if (!control || isSecondHalf) return;
+    const path = [target.closest('[role=dialog]'), control].filter(Boolean);
     lastTap = performance.now();
     const fields = [...document.querySelectorAll('input, textarea')];
     const form = Object.fromEntries(
       fields.map(({ ariaLabel, value }) => [ariaLabel, value.trim()]),
     );
-    if (!isSecondHalf)
-      window.taps.push({ name: path.filter(Boolean).map(nameOf).join(' › '), form });
+    window.taps.push({ name: path.map(nameOf).join(' › '), form });
   }
   addEventListener('mousedown', begin, { capture: true });
   addEventListener('click', note, { capture: true });

@@ -25,18 +25,19 @@ function wordsFor(field, n) {
 export function createMoves(app, { pick, below }) {
   const { page } = app;
   const tries = new Map();
+  let misses = 0;
   const switches = () => Object.fromEntries(new URL(page.url()).searchParams);
 
   /** Leans to what it has tried least, so that deep screens are reached, and to finishing work. */
   function chooseControl({ screen, controls }) {
-    const keyOf = ({ name, isInRow }) =>
-      screen + (isInRow ? name.length > 4 : name.replace(/\d+/g, ''));
+    const keyOf = ({ name, isInRow }) => screen + (isInRow ? 'row' : name.replace(/\d+/g, ''));
+    const triesOf = (control) => tries.get(keyOf(control)) ?? 0;
+    const leadsOn = ({ name, value }) => LEADS_ON.test(name) && !value && screen !== 'Studio';
     const weightOf = (control) =>
-      (LEADS_ON.test(control.name) && !control.value && screen !== 'Studio' ? 8e5 : 1e5) /
-      (1 + (tries.get(keyOf(control)) ?? 0));
-    let ticket = below(Math.floor(controls.reduce((sum, each) => sum + weightOf(each), 0)));
+      Math.ceil((leadsOn(control) ? 8000 : 1000) / (1 + triesOf(control)));
+    let ticket = below(controls.reduce((sum, each) => sum + weightOf(each), 0));
     const control = controls.find((each) => (ticket -= weightOf(each)) < 0);
-    tries.set(keyOf(control), (tries.get(keyOf(control)) ?? 0) + 1);
+    tries.set(keyOf(control), triesOf(control) + 1);
     return control;
   }
 
@@ -51,6 +52,8 @@ export function createMoves(app, { pick, below }) {
     const control = chooseControl(seen);
     const { role, name, isInRow, isOfHost } = control;
     const point = await page.evaluate(aim, seen.controls.indexOf(control));
+    if (!isOfHost) misses = point ? 0 : misses + 1;
+    if (misses > 10) throw new Error(`Nothing can be tapped in ${seen.screen}`);
     if (!point) return `miss ${name}`;
 
     if (role === 'textbox') {
