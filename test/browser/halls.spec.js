@@ -133,3 +133,14 @@ test("in a chat, the hall begun with no conversation does not pass for the chat'
   await app.tap('Expand drawer', 'Menu', 'Halls', 'More for Sam', 'Open', 'Collapse drawer');
   await expect(app.drawer.getByRole('heading')).toHaveText('Sam');
 });
+
+test("an empty hall that is not the chat's own keeps its name in the drawer", async ({ app }) => {
+  await app.store([{ text: 'Hi' }]);
+  await app.open();
+  await app.tap('See all 1', 'Menu', 'Halls', 'New hall');
+  await app.field('Hall name').fill('Work');
+  await app.tap('Create', 'Collapse drawer');
+  await expect(app.drawer.getByRole('heading')).toHaveText('Work');
+  await app.tap('Open', "Back to this chat's hall");
+  await expect(app.rows).toHaveText([/Hi/]);
+});
