@@ -2,10 +2,12 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { CompactHall } from '@/components/CompactHall/CompactHall';
+import { BUBBLE_FONT } from '@/components/Quote/QuoteBubble';
 import { Inert } from '@/components/ui/Inert';
 import { LoadingState } from '@/components/ui/ListState';
 import { UnderSheetAndDialog } from '@/components/ui/Overlays';
 import { useHostState } from '@/contexts/HostContext';
+import { preloadDisplayFont } from '@/hooks/useDisplayFont';
 import { useRememberHall } from '@/hooks/useRememberHall';
 import { useStack } from '@/hooks/useStack';
 import { useAppSelector } from '@/store/store.hooks';
@@ -27,6 +29,10 @@ export function Shell() {
   useEffect(() => {
     if (isCompact) Keyboard.dismiss();
   }, [isCompact]);
+
+  useEffect(() => {
+    if (!isLoading) preloadDisplayFont(BUBBLE_FONT);
+  }, [isLoading]);
 
   return (
     <>

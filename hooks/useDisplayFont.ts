@@ -23,3 +23,9 @@ export function useDisplayFont(id: FontId): string | undefined {
 
   return loaded === family ? family : undefined;
 }
+
+/** Fetches a font ahead of its screen, whose text would otherwise change shape as it is read. */
+export function preloadDisplayFont(id: FontId): void {
+  // `useDisplayFont` tries again.
+  loadAsync(FONTS[id].family, FONTS[id].file).catch(() => {});
+}

@@ -35,7 +35,7 @@ export function TemplateGrid({
 }: TemplateGridProps) {
   const styles = useStyles();
   const [size, onLayout] = useMeasuredSize();
-  const grid = size && gridFor(size.width);
+  const grid = size && gridFor(size);
   const list = useRef<FlashListRef<Template | typeof NEW_TEMPLATE>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const areFew = templates.length <= FEW_TEMPLATES;

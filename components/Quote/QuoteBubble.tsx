@@ -7,6 +7,8 @@ import { useDisplayFont } from '@/hooks/useDisplayFont';
 import { alignedToScript } from './alignedToScript';
 import { useStyles } from './QuoteBubble.styles';
 
+export const BUBBLE_FONT = 'playfair-display';
+
 /** The longer the quote the smaller its type, so that the actions under it stay in sight. */
 function variantFor({ length }: string): TypeVariant {
   if (length > 240) return 'lead';
@@ -15,7 +17,7 @@ function variantFor({ length }: string): TypeVariant {
 
 export function QuoteBubble({ text, isExcerpt }: { text: string; isExcerpt?: boolean }) {
   const styles = useStyles();
-  const fontFamily = useDisplayFont('playfair-display');
+  const fontFamily = useDisplayFont(BUBBLE_FONT);
   return (
     <View style={[styles.bubble, isExcerpt && styles.excerpt]}>
       <Text

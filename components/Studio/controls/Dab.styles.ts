@@ -8,7 +8,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     borderRadius: corner.full,
   },
   paint: { flex: 1 },
-  // Round, a small white one would look like a radio button.
-  sm: { width: size.dot.sm, height: size.dot.sm, borderRadius: space.xs },
+  // Oblong, or a white one would look like a radio button or a checkbox.
+  sm: { width: size.dot.md, height: space.md, borderRadius: space.xs },
   lg: { width: size.dot.lg, height: size.dot.lg },
 }));

@@ -68,7 +68,8 @@ export const cardTours = {
       await app.tap('Done', 'Text', 'Custom');
       await app.drawer.getByRole('textbox').click();
     },
-    'nothing-selected': ({ studio }) => studio.tapCard([30, 1300]),
+    locked: ({ studio }) => studio.tapCard([30, 1300]),
+    'nothing-selected': ({ studio }) => studio.tapCard([540, -150]),
   },
 
   'studio-shapes': {
