@@ -19,8 +19,12 @@ export function TapShield({ children }: { children: ReactNode }) {
   const area = useRef<View>(null);
   const corner = useRef({ x: 0, y: 0 });
   const touched = useRef<Spot>(null);
+  const isPressing = useRef(false);
   const [covered, setCovered] = useState<Spot | null>(null);
-  const [raise] = useState(() => () => setCovered(touched.current));
+  const [raise] = useState(() => () => {
+    // A press under way did not cause the change, and a browser would end it on the shield.
+    if (!isPressing.current) setCovered(touched.current);
+  });
 
   useEffect(() => {
     if (!covered) return;
@@ -36,7 +40,12 @@ export function TapShield({ children }: { children: ReactNode }) {
 
   function noteTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
     touched.current = { left: pageX - corner.current.x, bottom: corner.current.y - pageY };
+    isPressing.current = true;
     return false;
+  }
+
+  function noteRelease() {
+    isPressing.current = false;
   }
 
   return (
@@ -44,6 +53,8 @@ export function TapShield({ children }: { children: ReactNode }) {
       ref={area}
       onLayout={findCorner}
       onStartShouldSetResponderCapture={noteTouch}
+      onTouchEnd={noteRelease}
+      onPointerUp={noteRelease}
       style={styles.area}
     >
       <TapShieldContext value={raise}>{children}</TapShieldContext>

@@ -52,3 +52,17 @@ test('a double tap on Back leaves one screen', async ({ app, page }) => {
   await app.tap('Back');
   await expect(app.button('Menu')).toBeVisible();
 });
+
+test('a press that is under way when the screen changes still counts', async ({ app, page }) => {
+  await app.store(
+    ['One', 'Two', 'Three', 'Four', 'Five'].map((text) => ({ text })),
+    'family',
+  );
+  await app.open({ chat: 'family' });
+  await app.tap('See all 5');
+  await app.button('Menu').hover();
+  await page.mouse.down();
+  await app.field('Search quotes').fill('kayak');
+  await page.mouse.up();
+  await expect(app.button('Settings')).toBeVisible();
+});
