@@ -8,6 +8,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useTapShield } from '@/contexts/TapShieldContext';
 import { useAddMany } from '@/hooks/useAddMany';
 import { counted, isBlank } from '@/rules/text';
+import { selectListSource } from '@/store/listSource.slice';
 import { selectReview } from '@/store/review.selectors';
 import { reviewList } from '@/store/review.thunks';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
@@ -16,7 +17,8 @@ import type { ScreenProps } from '@/types/routes';
 export function AddManyScreen({ navigation }: ScreenProps<'AddMany'>) {
   const dispatch = useAppDispatch();
   const { add, leave } = useAddMany();
-  const { stage, source, progress, failure } = useAppSelector(({ review }) => review);
+  const source = useAppSelector(selectListSource);
+  const { stage, progress, failure } = useAppSelector(({ review }) => review);
   const count = useAppSelector(selectReview).selected.length;
   useTapShield(stage);
 

@@ -7,7 +7,7 @@ import { useServices, useStorage } from '@/contexts/ServicesContext';
 import { SheetProvider } from '@/contexts/SheetContext';
 import { createHallStore } from '@/store';
 import { quoteHighlighted } from '@/store/hall.slice';
-import { reviewList } from '@/store/review.thunks';
+import { extendList } from '@/store/review.thunks';
 
 /** Everything that lasts as long as one hall is open: its store, its dialog and its sheet. */
 export function HallScope({ children }: { children: ReactNode }) {
@@ -17,18 +17,15 @@ export function HallScope({ children }: { children: ReactNode }) {
   const [{ store, start, flush }] = useState(() => createHallStore(hallId, services, storage));
 
   useEffect(() => {
-    void start();
+    if (arrival.savedId) store.dispatch(quoteHighlighted(arrival.savedId));
+    // The hall may have an unfinished list of its own, which has to be read first.
+    void start().then(() => arrival.list && void store.dispatch(extendList(arrival.list)));
     const unsubscribe = services.host.onWillClose(flush);
     return () => {
       unsubscribe();
       void flush();
     };
-  }, [services, start, flush]);
-
-  useEffect(() => {
-    if (arrival.savedId) store.dispatch(quoteHighlighted(arrival.savedId));
-    if (arrival.list) void store.dispatch(reviewList(arrival.list));
-  }, [store, arrival]);
+  }, [services, store, start, flush, arrival]);
 
   return (
     <Provider store={store}>

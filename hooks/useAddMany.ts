@@ -1,6 +1,7 @@
 import { useToast } from '@/contexts/ToastContext';
 import { counted } from '@/rules/text';
-import { listDropped, selectHasList } from '@/store/review.slice';
+import { selectHasList } from '@/store/listSource.slice';
+import { listDropped } from '@/store/review.slice';
 import { addSelectedRows } from '@/store/review.thunks';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
 

@@ -5,7 +5,7 @@ import { usePlace } from '@/contexts/PlaceContext';
 import { useToast } from '@/contexts/ToastContext';
 import { phoneContext } from '@/rules/paste/context';
 import { isLongList, readPaste, sizeProblem } from '@/rules/paste/readPaste';
-import { selectHasList } from '@/store/review.slice';
+import { selectHasList } from '@/store/listSource.slice';
 import { reviewList } from '@/store/review.thunks';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
 import type { PastedList } from '@/types/paste';

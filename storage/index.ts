@@ -33,6 +33,7 @@ export function createStorage({ repository, documents, cache }: Services) {
     // Each caller gets a cell of its own, because the guard is about what that caller has read.
     settingsCell: () => cell(KEYS.settings, settingsSchema),
     draftsCell: (hallId: string) => cell(KEYS.drafts(hallId), z.array(draftSchema)),
+    listCell: (hallId: string) => cell(KEYS.list(hallId), z.string()),
     studioDraftCell,
   };
 }

@@ -9,6 +9,7 @@ export const KEYS = {
   hallPrefix,
   hallRecord: (hallId: string) => `${hallPrefix(hallId)}record`,
   drafts: (hallId: string) => `${hallPrefix(hallId)}drafts`,
+  list: (hallId: string) => `${hallPrefix(hallId)}list`,
   page: (hallId: string, number: number) => `${hallPrefix(hallId)}page/${number}`,
 };
 

@@ -8,6 +8,7 @@ import { draftsSlice } from './drafts.slice';
 import { faultsSlice } from './faults.slice';
 import { hallSlice } from './hall.slice';
 import { openHall } from './hall.thunks';
+import { listSourceSlice } from './listSource.slice';
 import { createPersistence } from './persistence';
 import { reviewSlice } from './review.slice';
 import { settingsSlice } from './settings.slice';
@@ -35,6 +36,7 @@ export function createHallStore(hallId: string, services: Services, storage: Sto
       faults: faultsSlice.reducer,
       settings: persistence.persist(settingsSlice, storage.settingsCell()),
       drafts: persistence.persist(draftsSlice, storage.draftsCell(hallId)),
+      listSource: persistence.persist(listSourceSlice, storage.listCell(hallId)),
       studioDraft: persistence.persist(studioDraftSlice, storage.studioDraftCell()),
     }),
     // Both checks walk every quote on every action.

@@ -8,7 +8,6 @@ import type { Day } from '@/types/quote';
 /** Add many's list. It is here, and not in its screen, so that it outlasts a collapsed drawer. */
 export interface ReviewState {
   stage: 'source' | 'reading' | 'review' | 'adding';
-  source: string;
   rows: ReviewRow[];
   guess: OrderGuess | null;
   /** Whether the user has turned the guess around. */
@@ -21,7 +20,6 @@ export interface ReviewState {
 
 const initialState: ReviewState = {
   stage: 'source',
-  source: '',
   rows: [],
   guess: null,
   isSwapped: false,
@@ -29,6 +27,8 @@ const initialState: ReviewState = {
   progress: { done: 0, total: 0 },
   failure: null,
 };
+
+type ReadList = Pick<ReviewState, 'rows' | 'guess'> & { source: string };
 
 function editRows(state: ReviewState, edit: (row: ReviewRow) => ReviewRow | ReviewRow[]) {
   state.rows = current(state.rows).flatMap(edit);
@@ -39,17 +39,15 @@ export const reviewSlice = createSlice({
   name: 'review',
   initialState,
   reducers: {
-    sourceChanged: (_, { payload }: PayloadAction<string>) => ({
-      ...initialState,
-      source: payload,
-    }),
+    sourceChanged: (_, _source: PayloadAction<string>) => initialState,
     listDropped: () => initialState,
     readingBegun(state) {
       state.stage = 'reading';
     },
-    listRead: (_, { payload }: PayloadAction<Pick<ReviewState, 'source' | 'rows' | 'guess'>>) => ({
+    listRead: (_, { payload: { rows, guess } }: PayloadAction<ReadList>) => ({
       ...initialState,
-      ...payload,
+      rows,
+      guess,
       stage: 'review' as const,
     }),
     addingAdvanced(state, { payload }: PayloadAction<ReviewState['progress']>) {
@@ -95,7 +93,6 @@ export const reviewSlice = createSlice({
       editRows(state, inOtherOrder);
     },
   },
-  selectors: { selectHasList: ({ source }) => source !== '' },
 });
 
 export const {
@@ -112,4 +109,3 @@ export const {
   rowSplit,
   orderSwapped,
 } = reviewSlice.actions;
-export const { selectHasList } = reviewSlice.selectors;

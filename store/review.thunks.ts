@@ -8,6 +8,7 @@ import { readPaste } from '@/rules/paste/readPaste';
 import { newRow, quotesOf } from '@/rules/paste/review';
 
 import { afterNextPaint, mergeQuotes, retryReading } from './hall.thunks';
+import { selectListSource } from './listSource.slice';
 import { selectReview } from './review.selectors';
 import { addingAdvanced, listDropped, listFailed, listRead, readingBegun } from './review.slice';
 import type { Thunk } from './store.types';
@@ -28,6 +29,13 @@ export const reviewList =
     } catch (error) {
       dispatch(listFailed(explain(error, "Couldn't read that text.")));
     }
+  };
+
+export const extendList =
+  (pasted: string): Thunk =>
+  (dispatch, getState) => {
+    const source = selectListSource(getState());
+    return dispatch(reviewList(source ? `${source}\n${pasted}` : pasted));
   };
 
 /** Resolves to how many were added, or to null if it failed. */

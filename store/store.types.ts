@@ -6,6 +6,7 @@ import type { Storage } from '@/storage';
 import type { DraftsState } from './drafts.slice';
 import type { FaultsState } from './faults.slice';
 import type { HallState } from './hall.slice';
+import type { ListSourceState } from './listSource.slice';
 import type { Persistence } from './persistence';
 import type { ReviewState } from './review.slice';
 import type { SettingsState } from './settings.slice';
@@ -18,6 +19,7 @@ export interface RootState {
   review: ReviewState;
   settings: SettingsState;
   drafts: DraftsState;
+  listSource: ListSourceState;
   studioDraft: StudioDraftState;
   faults: FaultsState;
 }

@@ -2,7 +2,7 @@ import { ADD_MANY, type Destination } from '@/types/routes';
 
 import { selectDraft } from './drafts.slice';
 import { createSelector } from './hall.selectors';
-import { selectHasList } from './review.slice';
+import { selectHasList } from './listSource.slice';
 
 interface UnfinishedWork {
   /** Follows the word "Continue". */

@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { sizeProblem } from '@/rules/paste/readPaste';
 import { isBlank } from '@/rules/text';
 import { listFailed, sourceChanged } from '@/store/review.slice';
-import { reviewList } from '@/store/review.thunks';
+import { extendList, reviewList } from '@/store/review.thunks';
 import { useAppDispatch } from '@/store/store.hooks';
 
 import { useStyles } from './ListSource.styles';
@@ -41,7 +41,7 @@ export function ListSource({ source }: { source: string }) {
     else if (wasPasted) void dispatch(reviewList(text));
     else dispatch(sourceChanged(text));
   }
-  const paste = (text: string) => dispatch(reviewList(source ? `${source}\n${text}` : text));
+  const paste = (text: string) => dispatch(extendList(text));
 
   return (
     <ScreenBody>

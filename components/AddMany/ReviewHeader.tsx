@@ -9,6 +9,7 @@ import { usePlace } from '@/contexts/PlaceContext';
 import { useHallTitle } from '@/hooks/useHallTitle';
 import { withAllChosen } from '@/rules/paste/review';
 import { counted } from '@/rules/text';
+import { selectListSource } from '@/store/listSource.slice';
 import { selectReview } from '@/store/review.selectors';
 import { allChosen, orderSwapped, sourceChanged } from '@/store/review.slice';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
@@ -26,7 +27,8 @@ export function ReviewHeader({ showsFlagged, onShowFlagged }: ReviewHeaderProps)
   const dialog = useDialog();
   const { hallId, conversationId } = usePlace();
   const hallTitle = useHallTitle();
-  const { source, guess, isSwapped, isEdited } = useAppSelector(({ review }) => review);
+  const source = useAppSelector(selectListSource);
+  const { guess, isSwapped, isEdited } = useAppSelector(({ review }) => review);
   const { all, flagged, isAllSelected } = useAppSelector(selectReview);
 
   async function editSource() {

@@ -39,6 +39,26 @@ test('a draft that could not be read at first fills the form on Retry', async ({
   await expect(app.button('Continue your quote')).toBeHidden();
 });
 
+test("a list's text comes back in its own chat, until it is added", async ({ app }) => {
+  await app.store([{ text: 'Hi' }], 'family');
+  await app.open();
+  await app.tap('Expand drawer', 'Menu', 'Add many');
+  await app.field('List').fill('"Bye" - Sam');
+  async function visitOtherChat() {
+    await app.flip('chat', 'family');
+    await expect(app.text('Hi')).toBeVisible();
+    await expect(app.button('Continue your list')).toBeHidden();
+    await app.flip('chat', 'brunch');
+  }
+
+  await visitOtherChat();
+  await app.tap('Continue your list', 'Review', 'Add 1');
+  await expect(app.text('Added 1 quote')).toBeVisible();
+  await visitOtherChat();
+  await expect(app.text('Bye')).toBeVisible();
+  await expect(app.button('Continue your list')).toBeHidden();
+});
+
 test('a form left open past midnight knows the new day', async ({ app, page }) => {
   await page.clock.install({ time: new Date(2024, 2, 5, 23, 30) });
   await app.open();

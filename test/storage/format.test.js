@@ -66,6 +66,7 @@ describe('format 1', () => {
     expect((await storage.draftsCell(conversationId).read()).value).toEqual(
       stored['hall/A%2BB%2BC/drafts'].value,
     );
+    expect((await storage.listCell(conversationId).read()).value).toBe('Hi - Ana');
     expect((await storage.studioDraftCell().read()).value).toEqual(stored['studio-draft'].value);
     expect(await storage.lastHall.recall()).toBe(conversationId);
   });

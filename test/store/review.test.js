@@ -49,7 +49,10 @@ test('a list begun while another is being added is kept', async () => {
   const adding = app.dispatch(addSelectedRows());
   app.dispatch(sourceChanged('The next list'));
   expect(await adding).toBe(500);
-  expect(app.getState().review).toMatchObject({ stage: 'source', source: 'The next list' });
+  expect(app.getState()).toMatchObject({
+    review: { stage: 'source' },
+    listSource: { value: 'The next list' },
+  });
 });
 
 test('an import that failed part of the way adds only the rest when retried', async () => {
