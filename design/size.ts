@@ -7,7 +7,7 @@ export const size = {
   /** Content stops growing here on a tablet or in landscape. */
   column: 640,
   /** A slider's thumb, or a dab of color. */
-  dot: { sm: 18, md: 24, lg: 32 },
+  dot: { sm: 16, md: 24, lg: 32 },
   icon: { sm: 16, md: 20, lg: 24, xl: 32 },
   avatar: { sm: 32, md: 40 },
 } as const;

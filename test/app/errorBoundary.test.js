@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { TapShield } from '@/components/ui/TapShield';
 import { Text } from '@/components/ui/Text';
 
 it('turns a crash into a message, and starts again on Retry', async () => {
@@ -10,7 +11,12 @@ it('turns a crash into a message, and starts again on Retry', async () => {
     if (isBroken) throw new Error('broken');
     return <Text>Working</Text>;
   }
-  render(<Fragile />, { wrapper: ErrorBoundary });
+  render(
+    <ErrorBoundary>
+      <Fragile />
+    </ErrorBoundary>,
+    { wrapper: TapShield },
+  );
   expect(await screen.findByText('Something went wrong')).toBeVisible();
 
   isBroken = false;

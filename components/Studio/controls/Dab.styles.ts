@@ -9,6 +9,6 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   paint: { flex: 1 },
   // Oblong, or a white one would look like a radio button or a checkbox.
-  sm: { width: size.dot.md, height: space.lg, borderRadius: space.xs },
+  sm: { width: size.dot.md, height: size.dot.sm, borderRadius: space.xs },
   lg: { width: size.dot.lg, height: size.dot.lg },
 }));
