@@ -7,7 +7,7 @@ export interface Arrival {
 }
 
 /** Which hall is open, and in which chat. The two differ while another hall is being visited. */
-export interface Place {
+interface Place {
   hallId: string;
   conversationId: string | null;
   arrival: Arrival;

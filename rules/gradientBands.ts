@@ -3,7 +3,7 @@ import { colord, type RgbaColor } from 'colord';
 import type { GradientStop } from '@/types/template';
 
 /** A stretch of a gradient, in offsets, over which its 8-bit color does not change. */
-export interface Band {
+interface Band {
   from: number;
   to: number;
   /** Red, green and blue from 0 to 1. */

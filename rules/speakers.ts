@@ -2,7 +2,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { Quote } from '@/types/quote';
 
-export interface Speaker {
+interface Speaker {
   key: string;
   name: string;
   contactId: string | null;

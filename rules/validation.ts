@@ -27,7 +27,7 @@ function speakerProblem(speakerName: string): string | null {
   return tidy ? lengthProblem('The name', tidy, LIMITS.speakerCharacters) : 'Add who said it';
 }
 
-export type QuoteProblems = Record<keyof QuoteContent, string | null>;
+type QuoteProblems = Record<keyof QuoteContent, string | null>;
 
 /** Why each field cannot be saved, or null where it can. */
 export function quoteProblems(quote: QuoteContent, latestDay: Day): QuoteProblems {

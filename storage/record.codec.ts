@@ -9,7 +9,7 @@ const PADDED_LENGTH = 1025;
 
 const versionedSchema = z.object({ version: z.int() });
 
-export type Decoded<T> = { status: 'whole'; value: T } | { status: 'damaged' | 'newer' };
+type Decoded<T> = { status: 'whole'; value: T } | { status: 'damaged' | 'newer' };
 
 export const encodeRecord = (value: object): string =>
   JSON.stringify({ version: FORMAT_VERSION, ...value }).padEnd(PADDED_LENGTH);

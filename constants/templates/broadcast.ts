@@ -12,6 +12,7 @@ import {
 const NAVY = '#06122E';
 const RED = '#E11D2E';
 const WHITE = '#FFFFFF';
+const FAINT_WHITE = '#FFFFFF0F';
 
 const disc = { shapeType: 'ellipse' } as const;
 const caption = { fontId: 'oswald', capitals: true } as const;
@@ -20,8 +21,8 @@ const ticker = { ...caption, fontSize: 30, letterSpacing: 3 };
 
 export const broadcast = builtIn('broadcast', 'Broadcast', [
   shape('ground', WHOLE_CARD, gradient(160, NAVY, '#0B2F7A', '#1457D6'), { locked: true }),
-  shape('outer-disc', [520, -300, 900, 900], gradient(160, '#0E162A', '#194096'), disc),
-  shape('inner-disc', [700, -120, 540, 540], gradient(160, '#1E2C4B', '#22407F'), disc),
+  shape('outer-disc', [520, -300, 900, 900], solid(FAINT_WHITE), disc),
+  shape('inner-disc', [700, -120, 540, 540], solid(FAINT_WHITE), disc),
   shape('live-tab', [72, 80, 190, 76], solid(RED), { cornerRadius: 12 }),
   shape('live-dot', [96, 106, 24, 24], solid(WHITE), disc),
   shape('breaking-tab', [72, 1000, 264, 68], solid(RED)),

@@ -14,7 +14,7 @@ import { LONGEST_CITATION, readOwnCitation } from './ownCitation';
 import { readQuoted } from './quoted';
 import { readTable } from './table/readTable';
 
-export interface Paste extends PastedList {
+interface Paste extends PastedList {
   /** `text` is anything that Capture leaves whole; its quotes are how Add many would part it. */
   kind: 'message' | 'several' | 'text';
 }

@@ -70,6 +70,21 @@ describe('shapes', () => {
       expect(banded.bytes.findIndex((level, at) => (level - shaded.bytes[at]) ** 2 > 4)).toBe(-1);
     },
   );
+
+  test.each([{ rotation: 7 }, { shapeType: 'ellipse' }, { cornerRadius: 90 }])(
+    'a gradient with %j has the smooth edge of a solid fill',
+    async (form) => {
+      const layer = shape('ramp', [100, 100, 300, 200], gradient(37, '#000000', '#00FFFF'), form);
+      const ramp = await drawPixels(card(layer));
+      const flat = await drawPixels(card({ ...layer, fill: solid('#000000') }));
+      // Neither fill has any red, so red is the white ground showing at the edge.
+      const redError = ramp.bytes.reduce(
+        (sum, level, at) => (at % 4 ? sum : sum + Math.abs(level - flat.bytes[at])),
+        0,
+      );
+      expect(redError / (2 * (layer.w + layer.h))).toBeLessThan(8);
+    },
+  );
 });
 
 describe('text', () => {

@@ -1,6 +1,6 @@
 import type { Repository } from '@/services/data.repository';
 
-export type RepositoryMethod = keyof Repository;
+type RepositoryMethod = keyof Repository;
 
 /** A Repository on a Map. Set `failsWhen` to make chosen calls reject. */
 export class MemoryRepository implements Repository {
