@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Pinned, Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { useTapShield } from '@/contexts/TapShieldContext';
-import { useAddMany } from '@/hooks/useAddMany';
+import { useAddMany } from '@/hooks/capture/useAddMany';
 import { counted, isBlank } from '@/rules/text';
 import { selectListSource } from '@/store/listSource.slice';
 import { selectReview } from '@/store/review.selectors';

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ProgressState } from '@/components/ui/ListState';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { useBackup } from '@/hooks/useBackup';
+import { useBackup } from '@/hooks/backup/useBackup';
 import { useGoBack } from '@/hooks/useGoBack';
 
 export function BackupScreen() {

@@ -12,7 +12,7 @@ import { HeldWhileCovered } from '@/components/ui/HeldWhileCovered';
 import { EmptyState } from '@/components/ui/ListState';
 import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { useSheet } from '@/contexts/SheetContext';
-import { useFind } from '@/hooks/useFind';
+import { useFind } from '@/hooks/hall/useFind';
 import { useRoom } from '@/hooks/useRoom';
 import { quoteHighlighted } from '@/store/hall.slice';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';

@@ -5,9 +5,9 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { TopBar } from '@/components/ui/TopBar';
 import { usePlace } from '@/contexts/PlaceContext';
+import { useHallActions } from '@/hooks/hall/useHallActions';
+import { useHalls, type ListedHall } from '@/hooks/hall/useHalls';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useHallActions } from '@/hooks/useHallActions';
-import { useHalls, type ListedHall } from '@/hooks/useHalls';
 import { explainUnread } from '@/rules/failure';
 import { FIRST_HALL_ID } from '@/rules/halls';
 

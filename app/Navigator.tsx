@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/design';
-import { useSharedText } from '@/hooks/useSharedText';
+import { useSharedText } from '@/hooks/capture/useSharedText';
 import type { Stack } from '@/hooks/useStack';
 import type { Routes } from '@/types/routes';
 

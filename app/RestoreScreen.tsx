@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, ProgressState } from '@/components/ui/ListState';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { useRestore } from '@/hooks/backup/useRestore';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useRestore } from '@/hooks/useRestore';
 import type { ScreenProps } from '@/types/routes';
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {

@@ -8,9 +8,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Row, RowGroup, type RowProps } from '@/components/ui/Row';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { useReviewRow } from '@/hooks/capture/useReviewRow';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRaisedOnFocus } from '@/hooks/useRaisedOnFocus';
-import { useReviewRow } from '@/hooks/useReviewRow';
 import { counted } from '@/rules/text';
 import type { ScreenProps } from '@/types/routes';
 

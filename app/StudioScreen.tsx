@@ -2,9 +2,9 @@ import { Studio } from '@/components/Studio/Studio';
 import { StudioObstacle } from '@/components/Studio/StudioObstacle';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { useQuoteOrPlaceholder } from '@/hooks/cards/useQuoteOrPlaceholder';
 import { useStudioVisit } from '@/hooks/studio/useStudioVisit';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useQuoteOrPlaceholder } from '@/hooks/useQuoteOrPlaceholder';
 import type { ScreenProps } from '@/types/routes';
 
 export function StudioScreen({ route, navigation }: ScreenProps<'Studio'>) {

@@ -6,9 +6,9 @@ import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
 import { BUILT_IN_TEMPLATES } from '@/constants/templates';
 import { useSheet } from '@/contexts/SheetContext';
+import { useQuoteOrPlaceholder } from '@/hooks/cards/useQuoteOrPlaceholder';
+import { useTemplates } from '@/hooks/cards/useTemplates';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useQuoteOrPlaceholder } from '@/hooks/useQuoteOrPlaceholder';
-import { useTemplates } from '@/hooks/useTemplates';
 import type { ScreenProps } from '@/types/routes';
 import type { Template } from '@/types/template';
 

@@ -1,4 +1,4 @@
-import { slotText } from '@/rules/slotText';
+import { slotText } from '@/rules/cards/slotText';
 import type { Services } from '@/services';
 import type { QuoteContent } from '@/types/quote';
 import type { ImageLayer, Layer, ShapeLayer } from '@/types/template';

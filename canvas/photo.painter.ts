@@ -1,6 +1,6 @@
 import { ClipOp, FilterMode, MipmapMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
 
-import { placePhoto } from '@/rules/photoPlacement';
+import { placePhoto } from '@/rules/cards/photoPlacement';
 import type { ImageLayer } from '@/types/template';
 
 import { paintStroke } from './mask.painter';

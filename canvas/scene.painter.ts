@@ -1,7 +1,7 @@
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 
 import { CARD } from '@/constants/card';
-import { placePhoto } from '@/rules/photoPlacement';
+import { placePhoto } from '@/rules/cards/photoPlacement';
 import type { Outcome } from '@/rules/studio/outcome';
 import type { Viewport } from '@/rules/studio/viewport';
 import type { Frame, ImageLayer, TextLayer } from '@/types/template';

@@ -9,7 +9,7 @@ import {
 } from '@shopify/react-native-skia';
 import { colord } from 'colord';
 
-import { gradientBands, gradientLength } from '@/rules/gradientBands';
+import { gradientBands, gradientLength } from '@/rules/cards/gradientBands';
 import type { GradientStop, ShapeLayer } from '@/types/template';
 
 /** Card pixels by which a band runs under the next, so that no seam shows when it is turned. */

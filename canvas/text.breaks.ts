@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { largestPassing } from '@/rules/bisect';
+import { largestPassing } from '@/rules/cards/bisect';
 
 import type { TextBlock } from './text.block';
 

@@ -1,6 +1,6 @@
 import { FONTS } from '@/constants/fonts';
-import { largestPassing } from '@/rules/bisect';
-import { scriptLineHeight } from '@/rules/scripts';
+import { largestPassing } from '@/rules/cards/bisect';
+import { scriptLineHeight } from '@/rules/cards/scripts';
 
 import { roomIn, TextBlock } from './text.block';
 import { breakAnywhere, cutWithEllipsis, joinLoneWord, loosenWideRuns } from './text.breaks';

@@ -1,8 +1,8 @@
 import { Skia, type SkFont } from '@shopify/react-native-skia';
 
 import { TEXT_SHADOW } from '@/constants/card';
-import { largestPassing } from '@/rules/bisect';
-import { hasTallScript, splitRuns } from '@/rules/scripts';
+import { largestPassing } from '@/rules/cards/bisect';
+import { hasTallScript, splitRuns } from '@/rules/cards/scripts';
 
 import { EM, emojiScale, type Slot } from './text.shaper';
 

@@ -1,7 +1,7 @@
 import { BlurStyle, Skia, type SkCanvas, type SkMaskFilter } from '@shopify/react-native-skia';
 
 import { TEXT_SHADOW } from '@/constants/card';
-import { isRightToLeft } from '@/rules/scripts';
+import { isRightToLeft } from '@/rules/cards/scripts';
 import type { TextLayer } from '@/types/template';
 
 import { roomIn, SLOT_INSET, type TextBlock } from './text.block';

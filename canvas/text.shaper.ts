@@ -10,7 +10,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import { FONTS } from '@/constants/fonts';
-import { isRightToLeft, splitRuns, type Run } from '@/rules/scripts';
+import { isRightToLeft, splitRuns, type Run } from '@/rules/cards/scripts';
 import type { TextLayer } from '@/types/template';
 
 import { fontProvider, type LoadedFonts } from './font.registry';

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useDialog } from '@/contexts/DialogContext';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useHallTitle } from '@/hooks/useHallTitle';
+import { useHallTitle } from '@/hooks/hall/useHallTitle';
 import { withAllChosen } from '@/rules/paste/review';
 import { counted } from '@/rules/text';
 import { selectListSource } from '@/store/listSource.slice';

@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Input } from '@/components/ui/Input';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Section } from '@/components/ui/Section';
-import { useContactSuggestions } from '@/hooks/useContactSuggestions';
+import { useContactSuggestions } from '@/hooks/capture/useContactSuggestions';
 import { isBlank } from '@/rules/text';
 import { selectSpeakers } from '@/store/hall.selectors';
 import { useAppSelector } from '@/store/store.hooks';

@@ -2,8 +2,8 @@ import type { Omission } from '@/canvas/layer.recorder';
 import { Notice } from '@/components/ui/Notice';
 import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { TextButton } from '@/components/ui/TextButton';
-import { NOT_CREATED, type DeliveryProblem } from '@/hooks/useCardDelivery';
-import type { useCardImage } from '@/hooks/useCardImage';
+import { NOT_CREATED, type DeliveryProblem } from '@/hooks/cards/useCardDelivery';
+import type { useCardImage } from '@/hooks/cards/useCardImage';
 
 /** The most serious first. */
 const OMISSIONS: [Omission, string][] = [

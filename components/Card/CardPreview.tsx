@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { ScreenBody } from '@/components/ui/Screen';
 import { CARD } from '@/constants/card';
 import { useTextScale } from '@/contexts/HostContext';
-import { useCardDelivery } from '@/hooks/useCardDelivery';
-import { useCardImage } from '@/hooks/useCardImage';
+import { useCardDelivery } from '@/hooks/cards/useCardDelivery';
+import { useCardImage } from '@/hooks/cards/useCardImage';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { cite } from '@/rules/citation';
 

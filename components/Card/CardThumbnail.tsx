@@ -1,5 +1,5 @@
 import type { Card } from '@/canvas/card.renderer';
-import { useCardImage } from '@/hooks/useCardImage';
+import { useCardImage } from '@/hooks/cards/useCardImage';
 
 import { CardFace } from './CardFace';
 

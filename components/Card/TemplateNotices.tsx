@@ -1,7 +1,7 @@
 import { Notice } from '@/components/ui/Notice';
 import { Pinned } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
-import type { useTemplates } from '@/hooks/useTemplates';
+import type { useTemplates } from '@/hooks/cards/useTemplates';
 import { counted } from '@/rules/text';
 
 /** Says why some of the user's templates are not in a list, if any are not. */

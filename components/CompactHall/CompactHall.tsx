@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { TIGHT_SCALE } from '@/design';
-import { useHallTitle } from '@/hooks/useHallTitle';
+import { useHallTitle } from '@/hooks/hall/useHallTitle';
 import { DEFAULT_HALL_TITLE, PODIUM_SIZE } from '@/rules/halls';
 import { selectHall } from '@/store/hall.selectors';
 import { useAppSelector } from '@/store/store.hooks';

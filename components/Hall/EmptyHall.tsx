@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/ListState';
-import { useEarlierHall } from '@/hooks/useEarlierHall';
+import { useEarlierHall } from '@/hooks/hall/useEarlierHall';
 import { hallLabel } from '@/rules/halls';
 import { counted } from '@/rules/text';
 import { useAppSelector } from '@/store/store.hooks';

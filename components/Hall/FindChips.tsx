@@ -1,5 +1,5 @@
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import type { Find } from '@/hooks/useFind';
+import type { Find } from '@/hooks/hall/useFind';
 
 import { SortSwitch } from './SortSwitch';
 

@@ -2,7 +2,7 @@ import { useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { useHostState } from '@/contexts/HostContext';
-import type { Find } from '@/hooks/useFind';
+import type { Find } from '@/hooks/hall/useFind';
 import type { Room } from '@/hooks/useRoom';
 
 import { FindChips } from './FindChips';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { usePlace } from '@/contexts/PlaceContext';
-import { useHallTitle } from '@/hooks/useHallTitle';
+import { useHallTitle } from '@/hooks/hall/useHallTitle';
 
 import { useStyles } from './HallTitle.styles';
 

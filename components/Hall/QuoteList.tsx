@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 
-import type { Find } from '@/hooks/useFind';
-import { useSettledRanking } from '@/hooks/useSettledRanking';
+import type { Find } from '@/hooks/hall/useFind';
+import { useSettledRanking } from '@/hooks/hall/useSettledRanking';
 import type { Quote } from '@/types/quote';
 
 import { GlidingCell, RerankedAtContext } from './GlidingCell';

@@ -9,7 +9,7 @@ import { MarkedText } from '@/components/ui/MarkedText';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TIGHT_SCALE } from '@/design';
-import { useQuoteActions } from '@/hooks/useQuoteActions';
+import { useQuoteActions } from '@/hooks/hall/useQuoteActions';
 import { formatDay } from '@/rules/days';
 import { useAppSelector } from '@/store/store.hooks';
 import type { Quote } from '@/types/quote';

@@ -1,6 +1,6 @@
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
-import type { Find } from '@/hooks/useFind';
+import type { Find } from '@/hooks/hall/useFind';
 
 import { useStyles } from './SearchField.styles';
 

@@ -1,8 +1,8 @@
 import { FailedState, LoadingState } from '@/components/ui/ListState';
 import { RadioRow, Row } from '@/components/ui/Row';
 import { useSheet } from '@/contexts/SheetContext';
-import { useHallActions } from '@/hooks/useHallActions';
-import { useHalls } from '@/hooks/useHalls';
+import { useHallActions } from '@/hooks/hall/useHallActions';
+import { useHalls } from '@/hooks/hall/useHalls';
 import { explainUnread } from '@/rules/failure';
 import type { HallChoice } from '@/types/hall';
 

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSheet } from '@/contexts/SheetContext';
 import { TIGHT_SCALE } from '@/design';
-import { useHallActions } from '@/hooks/useHallActions';
-import type { ListedHall } from '@/hooks/useHalls';
+import { useHallActions } from '@/hooks/hall/useHallActions';
+import type { ListedHall } from '@/hooks/hall/useHalls';
 
 import { useStyles } from './HallRow.styles';
 

@@ -1,4 +1,4 @@
-import { isRightToLeft } from '@/rules/scripts';
+import { isRightToLeft } from '@/rules/cards/scripts';
 
 const RIGHT = { textAlign: 'right' } as const;
 

@@ -1,5 +1,5 @@
 import { Menu } from '@/components/ui/Menu';
-import { useTemplateActions } from '@/hooks/useTemplateActions';
+import { useTemplateActions } from '@/hooks/cards/useTemplateActions';
 import type { Template } from '@/types/template';
 
 interface TemplateMenuProps {

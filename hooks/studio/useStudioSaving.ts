@@ -7,8 +7,8 @@ import { copyName, newTemplateName } from '@/rules/templates';
 import { useAppDispatch } from '@/store/store.hooks';
 import { saveTemplate } from '@/store/templates.thunks';
 
+import { useTemplates } from '../cards/useTemplates';
 import { useSingleRun } from '../useSingleRun';
-import { useTemplates } from '../useTemplates';
 import type { Visit } from './useStudioVisit';
 
 const AS_COPY = 'Save as copy';

@@ -12,7 +12,7 @@ import { studioDraftChanged } from '@/store/studioDraft.slice';
 import { sweepFiles } from '@/store/templates.thunks';
 import type { Template } from '@/types/template';
 
-import { useTemplates } from '../useTemplates';
+import { useTemplates } from '../cards/useTemplates';
 
 /** What stays the same from opening the Studio to leaving it. */
 export interface Visit {

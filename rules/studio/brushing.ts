@@ -2,9 +2,9 @@ import type { Stroke } from '@/types/mask';
 import type { Brush, Point, Size } from '@/types/studio';
 import type { ImageLayer } from '@/types/template';
 
-import { placePhoto } from '../photoPlacement';
 import { distance, gapTo, intoFrame, pinchOf, type Fingers } from './geometry';
 import { onCard, viewportOf, zoomBy, type Zoom } from './viewport';
+import { placePhoto } from '../cards/photoPlacement';
 
 /** Screen points between the points of a stroke. */
 const SPACING = 1.5;

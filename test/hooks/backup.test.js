@@ -3,8 +3,8 @@ import { Provider } from 'react-redux';
 
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { ToastProvider } from '@/contexts/ToastContext';
-import { useBackup } from '@/hooks/useBackup';
-import { useRestore } from '@/hooks/useRestore';
+import { useBackup } from '@/hooks/backup/useBackup';
+import { useRestore } from '@/hooks/backup/useRestore';
 import { createHallStore } from '@/store';
 import { selectSettings, settingsChanged } from '@/store/settings.slice';
 

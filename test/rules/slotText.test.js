@@ -1,5 +1,5 @@
-import { isRightToLeft } from '@/rules/scripts';
-import { slotText } from '@/rules/slotText';
+import { isRightToLeft } from '@/rules/cards/scripts';
+import { slotText } from '@/rules/cards/slotText';
 
 import { quoteSlot, saying } from '../support/cards';
 

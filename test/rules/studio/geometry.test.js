@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { NEW_PHOTO, NEW_SHAPE } from '@/constants/templates/starters';
-import { placePhoto } from '@/rules/photoPlacement';
+import { placePhoto } from '@/rules/cards/photoPlacement';
 import { followBrush } from '@/rules/studio/brushing';
 import { keepOnCard } from '@/rules/studio/frames';
 import { handleAt, handleSpot, handlesOf } from '@/rules/studio/handles';

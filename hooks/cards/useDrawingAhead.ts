@@ -5,7 +5,7 @@ import { drawAhead } from '@/canvas/card.exporter';
 import { cardKey, type Card } from '@/canvas/card.renderer';
 import { useServices } from '@/contexts/ServicesContext';
 
-import { TRANSITION_MS } from './useIsInSight';
+import { TRANSITION_MS } from '../useIsInSight';
 
 /** By then the preview has slid in, and the screen under it has let go of its images. */
 const DELAY_MS = TRANSITION_MS + 50;

@@ -3,7 +3,7 @@ import { useStorage } from '@/contexts/ServicesContext';
 import { describeContents, hallLabel, summarize } from '@/rules/halls';
 import type { HallChoice } from '@/types/hall';
 
-import { useLoaded } from './useLoaded';
+import { useLoaded } from '../useLoaded';
 
 export interface ListedHall extends HallChoice {
   detail: string;

@@ -11,8 +11,8 @@ import type { Draft } from '@/types/draft';
 import type { HallChoice } from '@/types/hall';
 import type { Quote, QuoteFields } from '@/types/quote';
 
-import { useHallTitle } from './useHallTitle';
-import { useSingleRun } from './useSingleRun';
+import { useHallTitle } from '../hall/useHallTitle';
+import { useSingleRun } from '../useSingleRun';
 
 /** Where Capture's quote goes, and getting it there. */
 export function useQuoteSaving(

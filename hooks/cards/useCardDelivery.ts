@@ -8,7 +8,7 @@ import { useToast } from '@/contexts/ToastContext';
 import { explain, Refusal } from '@/rules/failure';
 
 import { useDrawingAhead } from './useDrawingAhead';
-import { useSingleRun } from './useSingleRun';
+import { useSingleRun } from '../useSingleRun';
 
 export const NOT_CREATED = "Couldn't create the card, try again";
 const HOST_PATIENCE_MS = 8000;

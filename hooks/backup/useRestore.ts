@@ -10,7 +10,7 @@ import { useAppDispatch } from '@/store/store.hooks';
 import type { BackupSurvey } from '@/types/backup';
 
 import { Stopped, useJob } from './useJob';
-import { useSingleRun } from './useSingleRun';
+import { useSingleRun } from '../useSingleRun';
 
 const UNREAD = "The file, or the data on this phone, couldn't be read.";
 const UNFINISHED =

@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
 import type { Draft } from '@/types/draft';
 import type { Routes } from '@/types/routes';
 
-import { useToday } from './useToday';
+import { useToday } from '../useToday';
 
 /** Capture's form. Each change is copied to the store, so that it outlives the screen and the process. */
 export function useQuoteDraft({ editedId, shared }: Routes['Capture']) {

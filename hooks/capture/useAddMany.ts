@@ -5,9 +5,9 @@ import { listDropped } from '@/store/review.slice';
 import { addSelectedRows } from '@/store/review.thunks';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
 
-import { useGoBack } from './useGoBack';
-import { useLeaveGuard } from './useLeaveGuard';
-import { useSingleRun } from './useSingleRun';
+import { useGoBack } from '../useGoBack';
+import { useLeaveGuard } from '../useLeaveGuard';
+import { useSingleRun } from '../useSingleRun';
 
 /** The two ways out of Add many: adding the list, or discarding it after a question. */
 export function useAddMany() {

@@ -7,8 +7,8 @@ import { counted } from '@/rules/text';
 import { bringOver, updateHall } from '@/store/hall.thunks';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
 
-import { useLoaded } from './useLoaded';
-import { useSingleRun } from './useSingleRun';
+import { useLoaded } from '../useLoaded';
+import { useSingleRun } from '../useSingleRun';
 
 /** For an empty hall: the one this group may have had before it changed, offered until answered. */
 export function useEarlierHall() {

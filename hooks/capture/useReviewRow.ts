@@ -6,7 +6,7 @@ import { rowsChanged, rowsJoined, rowSplit } from '@/store/review.slice';
 import { useAppDispatch, useAppSelector } from '@/store/store.hooks';
 import type { RowChange } from '@/types/paste';
 
-import { useToday } from './useToday';
+import { useToday } from '../useToday';
 
 /** One row of Add many, changed in the store as it is typed. Null once the list is gone. */
 export function useReviewRow(rowId: string) {

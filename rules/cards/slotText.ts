@@ -1,7 +1,7 @@
 import type { QuoteContent } from '@/types/quote';
 import type { TextLayer } from '@/types/template';
 
-import { formatDay } from './days';
+import { formatDay } from '../days';
 import { bindKoreanWords, isRightToLeft } from './scripts';
 
 const APOSTROPHE = /(\p{L})'/gu;

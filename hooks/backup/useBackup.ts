@@ -6,7 +6,7 @@ import { saveBackup, type SavedBackup } from '@/store/backup.thunks';
 import { useAppDispatch } from '@/store/store.hooks';
 
 import { Stopped, useJob } from './useJob';
-import { useSingleRun } from './useSingleRun';
+import { useSingleRun } from '../useSingleRun';
 
 const UNSAVED = "Couldn't save the backup. Check that there is room for it, or try another folder.";
 
