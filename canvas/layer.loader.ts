@@ -1,10 +1,11 @@
+import type { PhotoCopy } from '@/rules/cards/photoCopies';
 import { slotText } from '@/rules/cards/slotText';
 import type { Services } from '@/services';
 import type { QuoteContent } from '@/types/quote';
 import type { ImageLayer, Layer, ShapeLayer } from '@/types/template';
 
 import { loadFonts } from './font.registry';
-import { loadPhoto, type Photo, type PhotoCopy } from './photo.loader';
+import { loadPhoto, type Photo } from './photo.loader';
 import type { Slot } from './text.shaper';
 
 export type CardSources = Pick<Services, 'documents' | 'fallbackFonts'>;

@@ -1,13 +1,11 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 
-import type { PHOTO_EDGE } from '@/constants/card';
+import type { PhotoCopy } from '@/rules/cards/photoCopies';
 import { previewPathOf } from '@/rules/photoPaths';
 import type { FileStore } from '@/services/file.store';
 import { readMask } from '@/storage/mask.files';
 import type { Stroke } from '@/types/mask';
 import type { ImageLayer } from '@/types/template';
-
-export type PhotoCopy = keyof typeof PHOTO_EDGE;
 
 /** The owner disposes both images. */
 export interface Photo {

@@ -1,7 +1,10 @@
 export const CARD = { width: 1080, height: 1350 } as const;
 
-/** The long edge of a stored photo, and of the copy that screens use. */
-export const PHOTO_EDGE = { full: 2048, preview: 1024 } as const;
+/** Of a stored photo, and of the copy that screens use. A square copy gets no more memory than a 3:4 one. */
+export const PHOTO_LIMIT = {
+  full: { edge: 2048, pixels: 2048 * 2048 },
+  preview: { edge: 1024, pixels: 1024 * 768 },
+} as const;
 
 /** Behind anything erased or bare: a card is opaque. */
 export const CARD_PAPER = '#FFFFFF';

@@ -2,8 +2,9 @@ import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
-import { PHOTO_EDGE } from '@/constants/card';
+import { PHOTO_LIMIT } from '@/constants/card';
 import { LIMITS } from '@/constants/limits';
+import { sizeOfCopy, type PhotoCopy } from '@/rules/cards/photoCopies';
 import { Refusal } from '@/rules/failure';
 import type { PhotoPicker, PickedPhoto } from '@/services/photo.picker';
 
@@ -17,12 +18,10 @@ interface TemporaryFiles {
 }
 
 export function createPhotoPicker(temporary: TemporaryFiles): PhotoPicker {
-  async function encode(image: ImageRef, longEdge: number, format: SaveFormat) {
-    const scale = Math.min(longEdge / Math.max(image.width, image.height), 1);
-    const scaled = (length: number) => Math.max(Math.round(length * scale), 1);
+  async function encode(image: ImageRef, copy: PhotoCopy, format: SaveFormat) {
     const context = ImageManipulator.manipulate(image);
     const resized = await context
-      .resize({ width: scaled(image.width), height: scaled(image.height) })
+      .resize(sizeOfCopy(image, copy))
       .renderAsync()
       .finally(() => context.release());
     const { uri } = await resized
@@ -38,13 +37,13 @@ export function createPhotoPicker(temporary: TemporaryFiles): PhotoPicker {
     const isPng = MAY_BE_TRANSPARENT.test(mimeType ?? '');
     const format = isPng ? SaveFormat.PNG : SaveFormat.JPEG;
     // expo-image decodes straight to the smaller size; the manipulator would decode it all.
-    const bounds = { maxWidth: PHOTO_EDGE.full, maxHeight: PHOTO_EDGE.full };
+    const bounds = { maxWidth: PHOTO_LIMIT.full.edge, maxHeight: PHOTO_LIMIT.full.edge };
     const image = await Image.loadAsync(uri, bounds);
     try {
       return {
         extension: isPng ? 'png' : 'jpg',
-        full: await encode(image, PHOTO_EDGE.full, format),
-        preview: await encode(image, PHOTO_EDGE.preview, format),
+        full: await encode(image, 'full', format),
+        preview: await encode(image, 'preview', format),
       };
     } finally {
       image.release();

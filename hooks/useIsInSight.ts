@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import type { Routes } from '@/types/routes';
 
 /** As long as a screen takes to slide over another. */
-export const TRANSITION_MS = 500;
+const TRANSITION_MS = 500;
 
 /** False while another screen covers all of this one. */
 export function useIsInSight(): boolean {

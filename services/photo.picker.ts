@@ -1,4 +1,4 @@
-/** Upright, re-encoded and free of metadata, at both of the sizes in `PHOTO_EDGE`. */
+/** Upright, re-encoded and free of metadata, at both of the sizes in `PHOTO_LIMIT`. */
 export interface PickedPhoto {
   extension: 'jpg' | 'png';
   full: Uint8Array;

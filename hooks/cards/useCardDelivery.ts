@@ -7,7 +7,6 @@ import { useServices, useStorage } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { explain, Refusal } from '@/rules/failure';
 
-import { useDrawingAhead } from './useDrawingAhead';
 import { useSingleRun } from '../useSingleRun';
 
 export const NOT_CREATED = "Couldn't create the card, try again";
@@ -30,7 +29,6 @@ export function useCardDelivery(card: Card, onStaged: () => void) {
   const { conversationId } = usePlace();
   const toast = useToast();
   const [problem, setProblem] = useState<DeliveryProblem | null>(null);
-  useDrawingAhead(card);
 
   async function deliver(handOver: (uri: string) => Promise<void>, otherwise: string) {
     const fail = (message: string) => setProblem({ kind: 'failed', message });

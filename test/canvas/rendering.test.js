@@ -1,9 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 import { Buffer } from 'node:buffer';
 
-import { drawAhead, exportCard } from '@/canvas/card.exporter';
+import { exportCard } from '@/canvas/card.exporter';
 import { requestCardImage } from '@/canvas/card.images';
-import { takeTurn } from '@/canvas/card.queue';
 import { previewCard } from '@/canvas/card.renderer';
 import { makeSurface } from '@/canvas/raster.surface';
 import { BUILT_IN_TEMPLATES } from '@/constants/templates';
@@ -174,39 +173,6 @@ describe('photos', () => {
   test('a photo that cannot be read fails the export', async () => {
     sources.documents.failsWhen = () => true;
     await expect(exportCard(card(photo), sources)).rejects.toThrow('set to fail');
-  });
-
-  describe('drawing ahead', () => {
-    const queueEnd = () => takeTurn(async () => {});
-
-    test('gives the same file, and leaves the export nothing to read', async () => {
-      const drawnOnTap = await exportCard(card(photo, quoteSlot()), sources);
-      drawAhead(card(photo, quoteSlot()), sources);
-      await queueEnd();
-      sources.documents.failsWhen = () => true;
-      expect(await exportCard(card(photo, quoteSlot()), sources)).toEqual(drawnOnTap);
-    });
-
-    test('never stands in for another card', async () => {
-      drawAhead(card(photo), sources);
-      expect(decode(await exportCard(card(ground), sources)).rgbAt(2, 2)).toEqual(near(GREEN));
-    });
-
-    test('is done again by the export if it failed', async () => {
-      jest.spyOn(sources.documents, 'read').mockRejectedValueOnce(new Error('busy'));
-      drawAhead(card(photo), sources);
-      expect(decode(await exportCard(card(photo), sources)).rgbAt(2, 2)).toEqual(near(RED));
-    });
-
-    test('holds its pixels until it is called off', async () => {
-      const before = skiaBytesInUse();
-      const callOff = drawAhead(card(ground), sources);
-      await queueEnd();
-      expect(skiaBytesInUse() - before).toBeGreaterThan(5_000_000);
-      callOff();
-      await queueEnd();
-      expect(skiaBytesInUse() - before).toBeLessThan(50_000);
-    });
   });
 
   test("drawing the same 150 cards again leaves Skia's heap as it was", async () => {
