@@ -30,9 +30,10 @@ export function Shell() {
     if (isCompact) Keyboard.dismiss();
   }, [isCompact]);
 
+  const isOpening = wasExpanded || stack.overHall !== undefined;
   useEffect(() => {
-    if (!isLoading) preloadDisplayFont(BUBBLE_FONT);
-  }, [isLoading]);
+    if (isOpening) preloadDisplayFont(BUBBLE_FONT);
+  }, [isOpening]);
 
   return (
     <>
