@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 
 import type { Find } from '@/hooks/hall/useFind';
+import { useRowKeptInPlace } from '@/hooks/hall/useRowKeptInPlace';
 import { useSettledRanking } from '@/hooks/hall/useSettledRanking';
 import type { Quote } from '@/types/quote';
 
@@ -27,6 +28,7 @@ export function QuoteList({ find, links }: { find: Find; links: QuoteLinks }) {
     const index = ordered.findIndex(({ id }) => id === highlightedId);
     setStart({ quoteId: highlightedId, index: index > 0 ? index : undefined });
   }
+  const keepStartInPlace = useRowKeptInPlace(list, start.index);
 
   const view = [sort, speakerKey, ...terms].join(' ');
   const shown = useRef({ view, start });
@@ -42,6 +44,7 @@ export function QuoteList({ find, links }: { find: Find; links: QuoteLinks }) {
         key={start.quoteId}
         ref={list}
         initialScrollIndex={start.index}
+        onCommitLayoutEffect={keepStartInPlace}
         data={ordered}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

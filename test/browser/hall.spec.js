@@ -12,6 +12,18 @@ async function swipeOpen(app, text) {
   await app.page.mouse.up();
 }
 
+/** Runs in the page. Scroll events come with frames, so a busy phone delays both. */
+function delayFrames(milliseconds) {
+  const requestFrame = requestAnimationFrame;
+  window.requestAnimationFrame = (draw) => setTimeout(() => requestFrame(draw), milliseconds);
+  const delayScroll = (event) => {
+    if (!event.isTrusted) return;
+    event.stopImmediatePropagation();
+    setTimeout(() => event.target.dispatchEvent(new Event('scroll')), milliseconds);
+  };
+  window.addEventListener('scroll', delayScroll, true);
+}
+
 test('acceptance 2: Per-conversation scope', async ({ app }) => {
   await app.open({ chat: 'A' });
   await app.saveQuote('We ride at dawn', 'Sam');
@@ -75,7 +87,10 @@ test('the Compact Hall shows the top three, ties to the newest', async ({ app })
   await expect(app.button(/Sam/)).toHaveText([/1Best.*😂🔥/, /2Newest/, /3Older/]);
 });
 
-test('the Hall scrolls to a new quote that ranks far down', async ({ app }) => {
+test('the Hall scrolls to a new quote that ranks far down, even when frames are late', async ({
+  app,
+  page,
+}) => {
   await app.store(
     Array.from({ length: 600 }, (_, index) => ({
       text: `Line ${index}`,
@@ -84,7 +99,10 @@ test('the Hall scrolls to a new quote that ranks far down', async ({ app }) => {
   );
   await app.open();
   await app.tap('See all 600', 'Sam · 600');
+  await page.evaluate(delayFrames, 300);
   await app.saveQuote('Fresh', 'Ana');
+  // The rows above are measured last, and are shorter than the list guessed.
+  await expect(app.rows.getByText('Line 2', { exact: true })).toBeAttached();
   await expect(app.row('Fresh')).toBeInViewport({ ratio: 0.9 });
 });
 
