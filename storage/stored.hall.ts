@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { readsTheSame } from '@/rules/drafts';
+import { timeOfEdit } from '@/rules/editTime';
 import { Refusal } from '@/rules/failure';
 import { summarize } from '@/rules/halls';
 import { applyReaction, type ReactionChange } from '@/rules/reactions';
@@ -86,10 +87,10 @@ export class StoredHall {
 
   async editQuote(quoteId: string, fields: QuoteFields): Promise<Quote> {
     const quote = this.quote(quoteId);
-    // Merging trusts `updatedAt`, so it rises only on a change, and even if the clock was put back.
+    // Merging trusts `updatedAt`, so it rises only on a change.
     if (readsTheSame(quote, fields) && quote.speakerContactId === fields.speakerContactId)
       return quote;
-    return this.put({ ...quote, ...fields, updatedAt: Math.max(Date.now(), quote.updatedAt + 1) });
+    return this.put({ ...quote, ...fields, updatedAt: timeOfEdit(quote) });
   }
 
   react(change: ReactionChange): Promise<Quote> {

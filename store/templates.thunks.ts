@@ -1,4 +1,5 @@
 import { CARD } from '@/constants/card';
+import { timeOfEdit } from '@/rules/editTime';
 import { explain } from '@/rules/failure';
 import type { Template } from '@/types/template';
 
@@ -31,8 +32,8 @@ export const sweepFiles =
 export const saveTemplate =
   ({ id, name, layers }: Pick<Template, 'id' | 'name' | 'layers'>): Thunk =>
   async (dispatch, getState, { storage }) => {
-    const updatedAt = Date.now();
     const earlier = getState().templates.templates.find((template) => template.id === id);
+    const updatedAt = timeOfEdit(earlier);
     const createdAt = earlier?.createdAt ?? updatedAt;
     const template = { id, name, builtIn: false, ...CARD, layers, createdAt, updatedAt };
     await storage.templates.save(template);
